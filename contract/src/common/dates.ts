@@ -1,0 +1,37 @@
+import moment from 'moment';
+
+/** A calendar date as `YYYY-MM-DD`. Such strings compare chronologically. */
+export type IsoDate = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** China has one time zone and no daylight saving time. */
+export const BEIJING_OFFSET_MINUTES = 480;
+
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function getBeijingDate(instant: Date | number | string): IsoDate {
+  const shiftedMs =
+    new Date(instant).getTime() + BEIJING_OFFSET_MINUTES * MINUTE_MS;
+  return new Date(shiftedMs).toISOString().slice(0, 10);
+}
+
+export function getBeijingDayStart(date: IsoDate): Date {
+  return new Date(`${date}T00:00:00+08:00`);
+}
+
+/** Months and years clamp to the month's end: 29 February becomes the 28th. */
+export function addToDate(
+  date: IsoDate,
+  amount: number,
+  unit: 'days' | 'months' | 'years',
+): IsoDate {
+  return moment.utc(date).add(amount, unit).format(ISO_DATE_FORMAT);
+}
+
+/** Zero on `date` itself, negative after it. */
+export function countDaysUntil(date: IsoDate, today: IsoDate): number {
+  return (Date.parse(date) - Date.parse(today)) / DAY_MS;
+}

@@ -1,0 +1,83 @@
+import {z} from 'zod';
+
+/** Every refusal code, with its HTTP status and English text. */
+export const REFUSALS = {
+  malformed_request: [400, 'The request could not be read'],
+  session_expired: [401, 'Your session has ended. Please sign in again.'],
+  registration_required: [403, 'Finish registering first'],
+  not_verified: [403, 'Your identity must be verified first'],
+  region_disabled: [403, 'Not yet available in your region'],
+  not_found: [404, 'This record is not available'],
+  idempotency_conflict: [
+    409,
+    'This form was already submitted with other details. Check the result before sending it again.',
+  ],
+  request_too_large: [413, 'The request is too large'],
+  validation_failed: [422, 'Check the details you entered'],
+  rate_limited: [429, 'Too many tries. Please try again later.'],
+  internal_error: [500, 'Something went wrong on our side. Please try again.'],
+  service_busy: [503, 'Service busy, try again'],
+
+  code_incorrect: [
+    422,
+    'That code is not right. Check the message and try again.',
+  ],
+  code_expired: [422, 'That code is no longer valid. Ask for a new one.'],
+  code_attempts_exceeded: [429, 'Too many wrong tries. Ask for a new code.'],
+  code_resend_too_soon: [
+    429,
+    'A code was just sent. Wait a minute before asking again.',
+  ],
+  code_daily_limit: [
+    429,
+    'No more codes can be sent to this number today. Try again tomorrow.',
+  ],
+  id_number_required: [
+    422,
+    'This account has not been used for a while. Enter its ID number.',
+  ],
+  id_number_incorrect: [422, 'That ID number does not match this account'],
+  phone_not_confirmed: [422, 'Use the phone number that received the code'],
+  already_verified: [
+    409,
+    'Your identity is already verified and cannot be changed here',
+  ],
+
+  photo_too_large: [413, 'The photo is larger than 5 MB. Take it again.'],
+  photo_too_many_pixels: [
+    422,
+    'The photo has more than 64 megapixels. Use a smaller one.',
+  ],
+  photo_invalid: [422, 'The photo is not a complete JPEG. Take it again.'],
+  upload_limit: [
+    429,
+    'You have uploaded too many photos today. Try again tomorrow.',
+  ],
+
+  vehicle_not_owned: [422, 'Vehicle not registered to you'],
+  vin_tail_incorrect: [422, 'The last 6 characters of the VIN do not match'],
+  vehicle_limit: [409, 'You have already linked 5 vehicles'],
+  licence_not_owned: [422, 'Licence not registered to you'],
+  file_number_incorrect: [422, 'The file number does not match your licence'],
+  registry_check_limit: [429, 'Too many failed tries today'],
+} as const;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const refusalBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe('An input error code for each invalid field'),
+  details: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe('Facts for the next step, such as `region` or `resendAt`'),
+});
+export type RefusalBody = z.infer<typeof refusalBodySchema>;
+
+export function isRefusalCode(code: string): code is RefusalCode {
+  return code in REFUSALS;
+}

@@ -1,0 +1,19 @@
+import {getProvinceCode} from './provinces';
+import type {Feature, RegionFeature} from './schemas';
+
+/** A city's switch overrides its province's. No switch means disabled. */
+export function isFeatureEnabled(
+  switches: RegionFeature[],
+  feature: Feature,
+  region: string,
+): boolean {
+  const findSwitch = (code: string): RegionFeature | undefined =>
+    switches.find(row => row.feature === feature && row.region === code);
+  const match = findSwitch(region) ?? findSwitch(getProvinceCode(region));
+  return match?.enabled ?? false;
+}
+
+/** True when `parent` is `region` itself or its province. */
+export function isWithinRegion(region: string, parent: string): boolean {
+  return region === parent || getProvinceCode(region) === parent;
+}

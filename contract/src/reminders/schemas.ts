@@ -1,0 +1,35 @@
+import {z} from 'zod';
+import {isoDateSchema} from '../common/schemas';
+
+/** The facts of a reminder, from which each language builds its text. */
+export const reminderContentSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.enum(['inspection_due', 'insurance_due']),
+    details: z.object({plateNumber: z.string(), dueDate: isoDateSchema}),
+  }),
+  z.object({
+    kind: z.enum(['licence_expiry', 'review_due', 'medical_due']),
+    details: z.object({dueDate: isoDateSchema}),
+  }),
+  z.object({
+    kind: z.literal('new_violation'),
+    details: z.object({plateNumber: z.string()}),
+  }),
+  z.object({
+    kind: z.literal('points_high'),
+    details: z.object({pointsUsed: z.int()}),
+  }),
+  z.object({
+    kind: z.literal('account_notice'),
+    details: z.object({
+      notice: z.enum([
+        'identity_verified',
+        'identity_rejected',
+        'recovery_requested',
+        'vehicle_transferred',
+      ]),
+      plateNumber: z.string().optional(),
+    }),
+  }),
+]);
+export type ReminderContent = z.infer<typeof reminderContentSchema>;
