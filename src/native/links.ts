@@ -1,0 +1,26 @@
+import {Linking, Share} from 'react-native';
+import type {LinkService} from '../types/device';
+
+async function canOpenUrl(url: string): Promise<boolean> {
+  try {
+    return await Linking.canOpenURL(url);
+  } catch {
+    // iOS rejects a scheme that LSApplicationQueriesSchemes does not list.
+    return false;
+  }
+}
+
+async function openUrl(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+async function shareText(text: string): Promise<void> {
+  await Share.share({message: text});
+}
+
+export const linkService: LinkService = {canOpenUrl, openUrl, shareText};
