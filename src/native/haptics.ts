@@ -1,11 +1,12 @@
-import {HapticFeedbackTypes, trigger} from 'react-native-haptic-feedback';
+import {trigger} from 'react-native-haptic-feedback';
+import type {HapticFeedbackTypes} from 'react-native-haptic-feedback';
 import type {HapticKind} from '../types/device';
 
-const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
-  success: HapticFeedbackTypes.notificationSuccess,
-  warning: HapticFeedbackTypes.notificationWarning,
-  error: HapticFeedbackTypes.notificationError,
-  selection: HapticFeedbackTypes.selection,
+const FEEDBACK_TYPES: Record<HapticKind, keyof typeof HapticFeedbackTypes> = {
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+  error: 'notificationError',
+  selection: 'selection',
 };
 
 export function triggerHaptic(kind: HapticKind): void {
