@@ -32,13 +32,6 @@ export const accountEndpoints = {
     access: 'session',
     response: emptySchema,
   },
-  getSession: {
-    method: 'get',
-    path: '/auth/session',
-    summary: 'Read the confirmed phone number and its user, if registered',
-    access: 'session',
-    response: z.object({phone: z.string(), user: userSchema.nullable()}),
-  },
   registerAccount: {
     method: 'post',
     path: '/account',

@@ -35,3 +35,9 @@ export function addToDate(
 export function countDaysUntil(date: IsoDate, today: IsoDate): number {
   return (Date.parse(date) - Date.parse(today)) / DAY_MS;
 }
+
+export function formatBeijingTime(instant: Date | number | string): string {
+  return moment(instant)
+    .utcOffset(BEIJING_OFFSET_MINUTES)
+    .format('YYYY-MM-DD HH:mm');
+}

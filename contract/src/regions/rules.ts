@@ -1,5 +1,5 @@
-import {getProvinceCode} from './provinces';
-import type {Feature, RegionFeature} from './schemas';
+import {findProvince, getProvinceCode} from './provinces';
+import type {Feature, Region, RegionFeature} from './schemas';
 
 /** A city's switch overrides its province's. No switch means disabled. */
 export function isFeatureEnabled(
@@ -16,4 +16,14 @@ export function isFeatureEnabled(
 /** True when `parent` is `region` itself or its province. */
 export function isWithinRegion(region: string, parent: string): boolean {
   return region === parent || getProvinceCode(region) === parent;
+}
+
+/** A code that is not among `cities` takes its province's name. */
+export function getRegionName(
+  code: string,
+  cities: Region[],
+  language: 'en' | 'zh',
+): string {
+  const region = cities.find(city => city.code === code) ?? findProvince(code);
+  return (language === 'zh' ? region?.nameZh : region?.nameEn) ?? code;
 }

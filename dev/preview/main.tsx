@@ -1,0 +1,16 @@
+import type {ReactNode} from 'react';
+import {createRoot} from 'react-dom/client';
+import App from '../../App';
+import {browserDevice} from './device/browserDevice';
+import {Panel} from './Panel';
+import {usePhoneState} from './phoneState';
+import './preview.css';
+
+function Phone(): ReactNode {
+  // Re-renders when a switch changes, so that the app reads the language again.
+  usePhoneState();
+  return <App device={browserDevice} />;
+}
+
+createRoot(document.getElementById('phone') as HTMLElement).render(<Phone />);
+createRoot(document.getElementById('panel') as HTMLElement).render(<Panel />);

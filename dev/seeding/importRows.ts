@@ -1,0 +1,41 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {stringify} from 'csv-stringify/sync';
+import {
+  IMPORT_KINDS,
+  type ImportKindName,
+} from '../../server/src/admin/imports/kinds';
+import {
+  runImport,
+  type ImportCounts,
+  type ImportOptions,
+} from '../../server/src/admin/imports/runImport';
+import type {Context} from '../../server/src/features/common/context';
+
+export type CsvRow = Record<string, string | number>;
+
+export async function importFileContent(
+  context: Context,
+  kind: ImportKindName,
+  content: string | Buffer,
+  options?: ImportOptions,
+): Promise<ImportCounts> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'lutong-'));
+  try {
+    const filePath = path.join(directory, `${kind}.csv`);
+    await writeFile(filePath, content);
+    return await runImport(context, IMPORT_KINDS[kind], filePath, options);
+  } finally {
+    await rm(directory, {recursive: true});
+  }
+}
+
+/** Loads `rows` through the operator's real import path. */
+export function importRows(
+  context: Context,
+  kind: ImportKindName,
+  rows: CsvRow[],
+): Promise<ImportCounts> {
+  return importFileContent(context, kind, stringify(rows, {header: true}));
+}

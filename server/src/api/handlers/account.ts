@@ -1,0 +1,19 @@
+import {submitFacePhoto} from '../../features/accounts/claims';
+import {changeHomeRegion, userQuery} from '../../features/accounts/profile';
+import {registerAccount} from '../../features/accounts/registration';
+import {endSession} from '../../features/auth/sessions';
+import {signInWithCode} from '../../features/auth/signIn';
+import {sendSignInCode} from '../../features/auth/signInCodes';
+import type {Handlers} from '../handlerTypes';
+
+export const accountHandlers = {
+  requestCode: (context, {body, clientAddress}, {codeSender}) =>
+    sendSignInCode(context, codeSender, body.phone, clientAddress),
+  verifyCode: (context, {body}) => signInWithCode(context, body),
+  signOut: endSession,
+  registerAccount: (context, {body}) => registerAccount(context, body),
+  uploadFacePhoto: (context, {photo}) => submitFacePhoto(context, photo),
+  getAccount: userQuery,
+  updateAccount: (context, {body}) =>
+    changeHomeRegion(context, body.homeRegion),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,16 @@
+import {homeQuery} from '../../features/home/homeQuery';
+import type {Handlers} from '../handlerTypes';
+import {accountHandlers} from './account';
+import {licenceHandlers} from './licence';
+import {photoHandlers} from './photos';
+import {regionHandlers} from './regions';
+import {vehicleHandlers} from './vehicles';
+
+export const handlers: Handlers = {
+  getHome: homeQuery,
+  ...accountHandlers,
+  ...licenceHandlers,
+  ...photoHandlers,
+  ...regionHandlers,
+  ...vehicleHandlers,
+};

@@ -1,0 +1,18 @@
+import type {Knex} from 'knex';
+import accounts from './001-accounts';
+import registry from './002-registry';
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS: [name: string, sql: string][] = [
+  ['001-accounts', accounts],
+  ['002-registry', registry],
+];
+
+export const migrationSource: Knex.MigrationSource<[string, string]> = {
+  getMigrations: async () => MIGRATIONS,
+  getMigrationName: ([name]) => name,
+  getMigration: async ([name, sql]) => ({
+    up: db => db.raw(sql),
+    down: () => Promise.reject(new Error(`Migration ${name} is irreversible`)),
+  }),
+};

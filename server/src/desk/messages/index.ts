@@ -1,0 +1,7 @@
+import * as common from './common';
+import * as identity from './identity';
+
+export const MESSAGES = {
+  en: {common: common.en, identity: identity.en},
+  zh: {common: common.zh, identity: identity.zh},
+};

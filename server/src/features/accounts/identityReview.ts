@@ -1,0 +1,136 @@
+import type {Knex} from 'knex';
+import {PAGE_SIZE} from '@lutong/contract';
+import type {AccountRow} from '../../db/rows/accounts';
+import {acquireAdvisoryLock, queryRows} from '../../db/sql';
+import type {StaffContext} from '../common/context';
+import {requireFound} from '../common/refusal';
+import {runInTransaction} from '../common/transaction';
+import {readPhoto} from '../photos/photos';
+import {filterByRegions} from '../regions/regionFilter';
+import {createReminder} from '../reminders/createReminder';
+import {recordAuditEvent} from '../staff/audit';
+import {findVerifiedAccount} from './claims';
+import {closeAccount} from './closeAccount';
+
+export interface IdentityCase {
+  claim: AccountRow;
+  idNumber: string;
+  registryName: 'match' | 'mismatch' | 'absent';
+  /** The account that approval would close. Present when the claim is a recovery. */
+  verifiedAccount: AccountRow | undefined;
+}
+
+export type IdentityDecision =
+  {verification: 'verified'} | {verification: 'rejected'; reason: string};
+
+function selectPendingClaims({
+  db,
+  staff,
+}: StaffContext): Knex.QueryBuilder<AccountRow, AccountRow[]> {
+  return db<AccountRow, AccountRow[]>('accounts')
+    .where({verification: 'pending_verification'})
+    .whereNotNull('face_photo_id')
+    .where(filterByRegions('home_region', staff.regions));
+}
+
+/** A claim's id is that of its face photo. */
+async function getPendingClaim(
+  context: StaffContext,
+  claimId: string,
+): Promise<AccountRow> {
+  const [claim] = await selectPendingClaims(context)
+    .where({face_photo_id: claimId})
+    .forUpdate();
+  return requireFound(claim);
+}
+
+export function listPendingClaims(
+  context: StaffContext,
+): Promise<AccountRow[]> {
+  return selectPendingClaims(context)
+    .orderBy('claim_submitted_at')
+    .limit(PAGE_SIZE);
+}
+
+async function compareRegistryName(
+  {db}: StaffContext,
+  claim: AccountRow,
+): Promise<IdentityCase['registryName']> {
+  const rows = await queryRows<{name: string}>(
+    db,
+    `select holder_name as name from licences where person_id = :personId
+     union select owner_name from vehicles where owner_person_id = :personId`,
+    {personId: claim.person_id},
+  );
+  if (rows.length === 0) {
+    return 'absent';
+  }
+  return rows.some(row => row.name.toUpperCase() === claim.name.toUpperCase())
+    ? 'match'
+    : 'mismatch';
+}
+
+export async function getIdentityCase(
+  context: StaffContext,
+  claimId: string,
+): Promise<IdentityCase> {
+  const claim = await getPendingClaim(context, claimId);
+  const person = await context
+    .db('people')
+    .where({id: claim.person_id})
+    .first<{sealed_id_number: Buffer}>();
+  await recordAuditEvent(context, 'identity_viewed', claimId, claim.person_id);
+  return {
+    claim,
+    idNumber: context.secrets.unsealText(person.sealed_id_number),
+    registryName: await compareRegistryName(context, claim),
+    verifiedAccount: await findVerifiedAccount(context, claim.person_id),
+  };
+}
+
+export async function viewFacePhoto(
+  context: StaffContext,
+  claimId: string,
+  owner: 'claimant' | 'holder',
+): Promise<Buffer> {
+  const claim = await getPendingClaim(context, claimId);
+  const account =
+    owner === 'claimant'
+      ? claim
+      : await findVerifiedAccount(context, claim.person_id);
+  const photoId = requireFound(account?.face_photo_id);
+  await recordAuditEvent(context, 'photo_viewed', photoId, claim.person_id);
+  return readPhoto(context, photoId, 'full');
+}
+
+export function decideIdentityClaim(
+  context: StaffContext,
+  claimId: string,
+  decision: IdentityDecision,
+): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const claim = await getPendingClaim(transaction, claimId);
+    if (decision.verification === 'verified') {
+      await acquireAdvisoryLock(transaction.db, `verify:${claim.person_id}`);
+      const holder = await findVerifiedAccount(transaction, claim.person_id);
+      if (holder) {
+        await closeAccount(transaction, holder.id);
+      }
+    }
+    await transaction
+      .db('accounts')
+      .where({id: claim.id})
+      .update({
+        verification: decision.verification,
+        reject_reason: 'reason' in decision ? decision.reason : null,
+      });
+    const outcome = `identity_${decision.verification}` as const;
+    await recordAuditEvent(transaction, outcome, claimId, claim.person_id);
+    await createReminder(transaction, {
+      accountId: claim.id,
+      targetId: claim.id,
+      kind: 'account_notice',
+      details: {notice: outcome},
+    });
+  });
+}

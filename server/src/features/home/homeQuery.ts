@@ -1,0 +1,61 @@
+import type {Home} from '@lutong/contract';
+import type {AccountRow} from '../../db/rows/accounts';
+import {userQuery} from '../accounts/profile';
+import type {AccountQuery} from '../common/accountQuery';
+import {
+  linkedLicenceQuery,
+  type LicenceRecordRow,
+} from '../licence/licenceRecord';
+import {getProvinceSql} from '../regions/regionFilter';
+import {
+  LINKED_VEHICLES_SQL,
+  linkedVehiclesQuery,
+  type LinkedVehicleRow,
+} from '../vehicles/linkedVehicles';
+import {VISIBLE_VIOLATIONS_SQL} from '../violations/visibleViolations';
+
+type HomeJson = Omit<Home, 'user' | 'vehicles' | 'licence'> & {
+  user: AccountRow;
+  vehicles: LinkedVehicleRow[];
+  licence: LicenceRecordRow | null;
+};
+
+const VIOLATION_SUMMARY_SQL = `
+  select json_build_object(
+    'unhandledCount', count(*) filter (where state = 'unhandled'),
+    'unpaidCount', count(*) filter (where state = 'handled_unpaid'),
+    'regions', coalesce(json_agg(distinct region), '[]'))
+  from open_violations`;
+
+const RECORD_REGIONS_SQL = `
+  select account.home_region as region
+  union all select region from ${LINKED_VEHICLES_SQL}
+  union all select region from licence_links join licences on id = licence_id
+    where account_id = account.id
+  union all select region from open_violations`;
+
+const REGION_FEATURES_SQL = `
+  select coalesce(json_agg(region_features), '[]') from region_features
+  where region = any(array(
+    select unnest(array[region, ${getProvinceSql('region')}])
+    from (${RECORD_REGIONS_SQL}) records))`;
+
+export const homeQuery: AccountQuery<HomeJson, Home> = {
+  sql: `
+    with open_violations as (
+      select region, state from (${VISIBLE_VIOLATIONS_SQL}) visible where state <> 'paid')
+    select json_build_object(
+      'user', (${userQuery.sql}),
+      'vehicles', (${linkedVehiclesQuery.sql}),
+      'licence', (${linkedLicenceQuery.sql}),
+      'violations', (${VIOLATION_SUMMARY_SQL}),
+      'unreadCount', (select count(*) from reminders where account_id = account.id and not read),
+      'regionFeatures', (${REGION_FEATURES_SQL}))`,
+  toResult: (json, accountId, today) => ({
+    ...json,
+    user: userQuery.toResult(json.user, accountId, today),
+    vehicles: linkedVehiclesQuery.toResult(json.vehicles, accountId, today)
+      .items,
+    licence: linkedLicenceQuery.toResult(json.licence, accountId, today),
+  }),
+};

@@ -1,0 +1,43 @@
+import {createApp} from './app';
+import {createRequestPool} from './db/connection';
+import {openDatabase} from './db/openDatabase';
+import {createSecrets} from './features/common/secrets';
+import {createSmsGateway} from './gateways/smsGateway';
+import {startHttpServer, waitForShutdownSignal} from './httpServer';
+import {createLogger} from './logger';
+import {exitWithError} from './operatorError';
+import {readSettings, serverSettingsSchema} from './settings';
+
+async function runServer(): Promise<void> {
+  const settings = readSettings(serverSettingsSchema, process.env);
+  const secrets = createSecrets(settings.SECRET_KEY);
+  const logger = createLogger();
+  const batchPool = await openDatabase(settings.DATABASE_URL, {
+    environment: 'production',
+    keyFingerprint: secrets.keyFingerprint,
+  });
+  const requestPool = createRequestPool(settings.DATABASE_URL);
+
+  const app = createApp(
+    {
+      db: requestPool,
+      secrets,
+      logger,
+      getNow: () => new Date(),
+      codeSender: createSmsGateway(
+        settings.SMS_GATEWAY_URL,
+        settings.SMS_GATEWAY_TOKEN,
+      ),
+    },
+    settings.TRUSTED_PROXIES,
+  );
+  const server = await startHttpServer(app, settings.PORT, settings.HOST);
+  logger.info({port: server.port}, 'listening');
+
+  await waitForShutdownSignal();
+  await server.close();
+  await Promise.all([requestPool.destroy(), batchPool.destroy()]);
+  logger.info('stopped');
+}
+
+runServer().catch(exitWithError);

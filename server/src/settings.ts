@@ -1,0 +1,60 @@
+import {z} from 'zod';
+import {OperatorError} from './operatorError';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 12;
+
+const secretSchema = z
+  .string('is not set')
+  .refine(
+    secret =>
+      secret.length >= MIN_SECRET_LENGTH &&
+      new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+    'is too weak; generate one with `openssl rand -base64 32`',
+  );
+
+const secureUrlSchema = z
+  .string('is not set')
+  .refine(
+    url =>
+      URL.canParse(url) &&
+      /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/.test(
+        url,
+      ),
+    'must be an https URL, or an http URL on loopback',
+  );
+
+export const adminSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string('is not set')
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
+  SECRET_KEY: secretSchema,
+});
+export type AdminSettings = z.infer<typeof adminSettingsSchema>;
+
+export const serverSettingsSchema = adminSettingsSchema.extend({
+  PORT: z.coerce
+    .number('must be a port number')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  HOST: z.string().optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+  SMS_GATEWAY_URL: secureUrlSchema,
+  SMS_GATEWAY_TOKEN: z.string('is not set').min(1, 'is not set'),
+});
+
+export function readSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      issue => `${issue.path.join('.')} ${issue.message}`,
+    );
+    throw new OperatorError(lines.join('\n'));
+  }
+  return result.data;
+}

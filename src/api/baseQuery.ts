@@ -1,0 +1,56 @@
+import type {BaseQueryFn} from '@reduxjs/toolkit/query';
+import {
+  refusalBodySchema,
+  SERVER_TIME_HEADER,
+  type RefusalBody,
+} from '@lutong/contract';
+import {clockOffsetMeasured, sessionEnded} from './actions';
+import type {ApiCall, HttpClient} from './httpClient';
+
+/** A refusal, or one of the phone's own codes: `offline` or `service_busy`. */
+export type ApiError = RefusalBody;
+
+export interface ThunkExtra {
+  httpClient: HttpClient;
+  isOnline(): boolean;
+}
+
+function createFailure(code: string): {error: ApiError} {
+  return {error: {code, message: code}};
+}
+
+export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
+  call,
+  {dispatch, extra, signal},
+) => {
+  const {httpClient, isOnline} = extra as ThunkExtra;
+  if (!isOnline()) {
+    return createFailure('offline');
+  }
+  const token = httpClient.getToken();
+  const response = await httpClient.sendCall(call, signal).catch(() => null);
+  // A late response must not reach, or sign out, the next user.
+  if (httpClient.getToken() !== token) {
+    return createFailure('session_expired');
+  }
+  if (!response) {
+    return createFailure(isOnline() ? 'service_busy' : 'offline');
+  }
+  // Without this header, a proxy or a captive portal wrote the response.
+  const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
+  if (!serverTimeMs) {
+    return createFailure('service_busy');
+  }
+
+  dispatch(clockOffsetMeasured(serverTimeMs - Date.now()));
+  if (response.status === 401) {
+    dispatch(sessionEnded('expired'));
+  }
+  if (response.status === 200) {
+    return {data: response.data};
+  }
+  const refusal = refusalBodySchema.safeParse(response.data);
+  return refusal.success
+    ? {error: refusal.data}
+    : createFailure('service_busy');
+};

@@ -1,0 +1,45 @@
+import {Component, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useColors} from '../../theme/themes';
+import {Button} from '../basic/Button';
+import {EmptyState} from '../feedback/EmptyState';
+
+function CrashMessage({onRetry}: {onRetry(): void}): ReactNode {
+  const {t} = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={[styles.page, {backgroundColor: colors.page}]}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.crashTitle')}
+        hint={t('common.crashHint')}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+}
+
+interface State {
+  hasCrashed: boolean;
+}
+
+export class ErrorBoundary extends Component<{children: ReactNode}, State> {
+  state: State = {hasCrashed: false};
+
+  static getDerivedStateFromError(): State {
+    return {hasCrashed: true};
+  }
+
+  render(): ReactNode {
+    return this.state.hasCrashed ? (
+      <CrashMessage onRetry={() => this.setState({hasCrashed: false})} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,53 @@
+import {useRef, useState} from 'react';
+import {nanoid} from '@reduxjs/toolkit';
+import type {TypedUseMutation} from '@reduxjs/toolkit/query/react';
+import type {BaseQuery} from '../api/api';
+import type {ApiError} from '../api/baseQuery';
+import {useDevice} from '../context/device';
+import {toApiError} from './useResource';
+
+export type Outcome<Data> =
+  {data: Data; error?: undefined} | {data?: undefined; error: ApiError};
+
+export interface SubmissionStatus {
+  isSubmitting: boolean;
+  error: ApiError | undefined;
+}
+
+interface Submission<Data, Request> extends SubmissionStatus {
+  /** A form with a stored draft passes the draft's own `idempotencyKey`. */
+  submit(request: Request): Promise<Outcome<Data>>;
+  clearError(): void;
+}
+
+/** Sends a mutation. Retries share one idempotency key until the server has used it. */
+export function useSubmission<Data, Request>(endpoint: {
+  useMutation: TypedUseMutation<Data, Request, BaseQuery>;
+}): Submission<Data, Request> {
+  const device = useDevice();
+  const [sendMutation, {isLoading}] = endpoint.useMutation();
+  const [error, setError] = useState<ApiError>();
+  const idempotencyKey = useRef(nanoid());
+
+  async function submit(request: Request): Promise<Outcome<Data>> {
+    setError(undefined);
+    const result = await sendMutation({
+      idempotencyKey: idempotencyKey.current,
+      ...request,
+    });
+    const failure = toApiError(result.error);
+    if (!failure || failure.code === 'idempotency_conflict') {
+      idempotencyKey.current = nanoid();
+    }
+    setError(failure);
+    device.triggerHaptic(failure ? 'error' : 'success');
+    return failure ? {error: failure} : {data: result.data as Data};
+  }
+
+  return {
+    submit,
+    isSubmitting: isLoading,
+    error,
+    clearError: () => setError(undefined),
+  };
+}

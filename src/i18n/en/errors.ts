@@ -1,0 +1,34 @@
+import {
+  INPUT_ERROR_MESSAGES,
+  REFUSALS,
+  type InputErrorCode,
+  type RefusalCode,
+} from '@lutong/contract';
+
+export const inputErrors: Record<InputErrorCode, string> = INPUT_ERROR_MESSAGES;
+
+export const refusals = Object.fromEntries(
+  Object.entries(REFUSALS).map(([code, [, message]]) => [code, message]),
+) as Record<RefusalCode, string>;
+
+/** The next step, shown under a refusal. */
+export const refusalHints = {
+  offline:
+    'Reconnect to do this. Nothing is sent or queued while you are offline.',
+  service_busy: 'What you entered is kept.',
+  not_verified:
+    'You can look around now. Linking and requests open once your identity check is approved.',
+  region_disabled:
+    'This region has not switched it on in the app. A service office there can do it for you.',
+  vehicle_not_owned:
+    'Check the plate and its type. A recent transfer may not be recorded yet: try again in a few days, or ask at an office.',
+  vin_tail_incorrect:
+    'Copy them from the line marked 车辆识别代号 on the registration certificate.',
+  vehicle_limit: 'Unlink one to make room. You can link it again later.',
+  licence_not_owned:
+    'Only your own licence can be linked. A new one may not be recorded yet: try again in a few days, or ask at an office.',
+  file_number_incorrect:
+    'Copy the 12 digits at the upper right of the second page.',
+  registry_check_limit:
+    'You can try again after midnight, Beijing time. If it is urgent, an office can help today.',
+};

@@ -1,0 +1,28 @@
+export const home = {
+  greeting: 'Hello, {{name}}',
+  reminders: 'Reminders, {{count}} unread',
+  services: 'Services',
+  locations: 'Locations',
+  comingUp: 'Coming up',
+  showAll: 'Show all {{count}} dates',
+  showFewer: 'Show fewer',
+  firstLinkTitle: 'Start with your vehicle or licence',
+  firstLinkHint:
+    'Link one in seconds to see its due dates and get reminded in time.',
+  linkVehicle: 'Link a vehicle',
+  linkLicence: 'Link my licence',
+  facts: {
+    noVehicles: 'None linked',
+    vehicles: '{{count}} linked',
+    noLicence: 'Not linked',
+    points: '{{count}} of 12 points',
+    unhandled: '{{count}} unhandled',
+    unpaid: '{{count}} to pay',
+    noViolations: 'Nothing open',
+    exams: 'Book subjects 1 to 4',
+    platePick: 'For a new vehicle',
+    replacements: 'Lost or damaged',
+    deferrals: 'Abroad or ill',
+    locations: 'Offices in {{region}}',
+  },
+};

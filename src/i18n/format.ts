@@ -1,0 +1,73 @@
+import moment from 'moment';
+import {
+  BEIJING_OFFSET_MINUTES,
+  countDaysUntil,
+  isRefusalCode,
+  toInputErrorCode,
+  type IsoDate,
+  type RefusalBody,
+} from '@lutong/contract';
+import {i18n} from '.';
+
+export function formatDate(date: IsoDate): string {
+  return moment.utc(date).format(i18n.t('formats.date'));
+}
+
+/** For official events, which are dated in Beijing time wherever the phone is. */
+export function formatOfficialTime(instant: string | number): string {
+  const time = moment(instant)
+    .utcOffset(BEIJING_OFFSET_MINUTES)
+    .format(i18n.t('formats.dateTime'));
+  return moment(instant).utcOffset() === BEIJING_OFFSET_MINUTES
+    ? time
+    : i18n.t('formats.beijingTime', {time});
+}
+
+export function formatLocalTime(instant: string | number): string {
+  return moment(instant).format(i18n.t('formats.dateTime'));
+}
+
+export function formatDaysLeft(date: IsoDate, today: IsoDate): string {
+  const dayCount = countDaysUntil(date, today);
+  if (dayCount === 0) {
+    return i18n.t('formats.dueToday');
+  }
+  return i18n.t(dayCount > 0 ? 'formats.daysLeft' : 'formats.daysOverdue', {
+    count: Math.abs(dayCount),
+  });
+}
+
+export function formatYuan(amount: number): string {
+  return `¥${amount}`;
+}
+
+export function formatPhoneNumber(phone: string): string {
+  return phone.replace(/^(\d{3})(\d{4})/, '$1 $2 ');
+}
+
+/** A code that this version does not know falls back to the server's message. */
+export function formatApiError({
+  code,
+  message,
+  fields = {},
+}: RefusalBody): string {
+  const [fieldError] = Object.values(fields);
+  if (fieldError) {
+    return formatInputError(fieldError);
+  }
+  if (code === 'offline') {
+    return i18n.t('common.offline');
+  }
+  return isRefusalCode(code) ? i18n.t(`refusals.${code}`) : message;
+}
+
+/** Translates a react-hook-form error, whose message is an input error code. */
+export function formatFieldError(
+  error: {message?: string} | undefined,
+): string | undefined {
+  return error?.message && formatInputError(error.message);
+}
+
+function formatInputError(message: string): string {
+  return i18n.t(`inputErrors.${toInputErrorCode(message)}`);
+}

@@ -1,0 +1,52 @@
+import type {ComponentType} from 'react';
+import type {ParseKeys} from 'i18next';
+import {CodeScreen} from '../screens/auth/CodeScreen';
+import {RegisterScreen} from '../screens/auth/RegisterScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {LicenceScreen} from '../screens/licence/LicenceScreen';
+import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
+import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
+import {VehicleDetailScreen} from '../screens/vehicles/VehicleDetailScreen';
+import {VehiclesScreen} from '../screens/vehicles/VehiclesScreen';
+import type {ScreenProps, StackParams} from '../types/navigation';
+import {TabNavigator} from './TabNavigator';
+
+export type SessionPhase = 'signedOut' | 'registering' | 'signedIn';
+
+/** A screen without a title draws no header. */
+type ScreenTable = {
+  [Name in keyof StackParams]?: {
+    component: ComponentType<ScreenProps<Name>>;
+    title?: ParseKeys;
+  };
+};
+
+const PUBLIC_SCREENS: ScreenTable = {
+  Privacy: {component: PrivacyScreen, title: 'privacy.title'},
+};
+
+const REGISTRATION_SCREENS: ScreenTable = {
+  Register: {component: RegisterScreen, title: 'register.title'},
+  ...PUBLIC_SCREENS,
+};
+
+/** Each phase opens on its first screen. */
+export const SCREENS_BY_PHASE: Record<SessionPhase, ScreenTable> = {
+  signedOut: {
+    Welcome: {component: SignInScreen},
+    Code: {component: CodeScreen, title: 'signIn.title'},
+    ...PUBLIC_SCREENS,
+  },
+  registering: REGISTRATION_SCREENS,
+  signedIn: {
+    Tabs: {component: TabNavigator},
+    Vehicles: {component: VehiclesScreen, title: 'vehicles.title'},
+    AddVehicle: {component: AddVehicleScreen, title: 'vehicles.add'},
+    VehicleDetail: {
+      component: VehicleDetailScreen,
+      title: 'vehicles.detailTitle',
+    },
+    Licence: {component: LicenceScreen, title: 'licence.title'},
+    ...REGISTRATION_SCREENS,
+  },
+};

@@ -1,0 +1,119 @@
+import type {TFunction} from 'i18next';
+import {
+  getLicenceStatus,
+  getRegionName,
+  type Feature,
+  type Home,
+  type IsoDate,
+} from '@lutong/contract';
+import type {IconName} from '../../components';
+import type {Language} from '../../i18n';
+import type {Tone} from '../../theme/colors';
+
+interface FactInput {
+  home: Home;
+  today: IsoDate;
+  language: Language;
+  t: TFunction;
+}
+
+export interface Tile {
+  route:
+    | 'Vehicles'
+    | 'Licence'
+    | 'Violations'
+    | 'Exams'
+    | 'PlatePick'
+    | 'Replacement'
+    | 'Deferrals'
+    | 'Locations';
+  /** Null for Locations, which no region switches off. */
+  feature: Feature | null;
+  icon: IconName;
+  tone: Tone;
+  formatFact(input: FactInput): string;
+}
+
+function formatLicenceFact({home: {licence}, today, t}: FactInput): string {
+  if (!licence) {
+    return t('home.facts.noLicence');
+  }
+  const status = getLicenceStatus(licence, today);
+  return status === 'valid'
+    ? t('home.facts.points', {count: licence.pointsUsed})
+    : t(`licence.status.${status}`);
+}
+
+function formatViolationsFact({home: {violations}, t}: FactInput): string {
+  if (violations.unhandledCount > 0) {
+    return t('home.facts.unhandled', {count: violations.unhandledCount});
+  }
+  return violations.unpaidCount > 0
+    ? t('home.facts.unpaid', {count: violations.unpaidCount})
+    : t('home.facts.noViolations');
+}
+
+export const TILES: Tile[] = [
+  {
+    route: 'Vehicles',
+    feature: 'vehicles',
+    icon: 'car-outline',
+    tone: 'accent',
+    formatFact: ({home: {vehicles}, t}) =>
+      vehicles.length > 0
+        ? t('home.facts.vehicles', {count: vehicles.length})
+        : t('home.facts.noVehicles'),
+  },
+  {
+    route: 'Licence',
+    feature: 'licence',
+    icon: 'card-account-details-outline',
+    tone: 'success',
+    formatFact: formatLicenceFact,
+  },
+  {
+    route: 'Violations',
+    feature: 'violations',
+    icon: 'cctv',
+    tone: 'danger',
+    formatFact: formatViolationsFact,
+  },
+  {
+    route: 'Deferrals',
+    feature: 'deferrals',
+    icon: 'calendar-clock-outline',
+    tone: 'warning',
+    formatFact: ({t}) => t('home.facts.deferrals'),
+  },
+  {
+    route: 'Locations',
+    feature: null,
+    icon: 'map-marker-outline',
+    tone: 'success',
+    formatFact: ({home, language, t}) =>
+      t('home.facts.locations', {
+        region: getRegionName(home.user.homeRegion, [], language),
+      }),
+  },
+  {
+    route: 'Exams',
+    feature: 'exams',
+    icon: 'school-outline',
+    tone: 'accent',
+    formatFact: ({t}) => t('home.facts.exams'),
+  },
+  {
+    route: 'PlatePick',
+    feature: 'plate_pick',
+    icon: 'card-text-outline',
+    tone: 'accent',
+    formatFact: ({t}) => t('home.facts.platePick'),
+  },
+  {
+    route: 'Replacement',
+    feature: 'replacements',
+    icon: 'file-replace-outline',
+    tone: 'warning',
+    formatFact: ({t}) => t('home.facts.replacements'),
+  },
+];

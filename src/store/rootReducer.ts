@@ -1,0 +1,33 @@
+import {combineSlices, isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
+import {sessionEnded} from '../api/actions';
+import {api} from '../api/api';
+import {clockSlice} from './clock';
+import {preferencesSlice} from './preferences';
+import {runtimeSlice} from './runtime';
+import {savedResponsesSlice} from './savedResponses';
+import {sessionSlice, sessionStarted} from './session';
+
+export const PERSISTED_SLICES = [
+  sessionSlice,
+  savedResponsesSlice,
+  preferencesSlice,
+  clockSlice,
+] as const;
+
+const combinedReducer = combineSlices(api, runtimeSlice, ...PERSISTED_SLICES);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const isSessionBoundary = isAnyOf(sessionStarted, sessionEnded);
+
+/** The one reset: only the slices named here outlive a session. */
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && isSessionBoundary(action)) {
+    const {runtime, preferences, clock} = state;
+    return combinedReducer({runtime, preferences, clock}, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,52 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+import type {Feature, IsoDate} from '@lutong/contract';
+
+export type TabParams = {
+  Home: undefined;
+  Applications: undefined;
+  Reminders: undefined;
+  Profile: undefined;
+};
+
+/** Why the user needs an office. */
+export interface OfficeErrand {
+  business?: Feature;
+  region?: string;
+  dueDate?: IsoDate;
+}
+
+export type StackParams = {
+  Welcome: undefined;
+  Code: {phone: string; resendAt: string};
+  Register: undefined;
+  Privacy: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Vehicles: undefined;
+  AddVehicle: undefined;
+  VehicleDetail: {vehicleId: string};
+  Licence: undefined;
+
+  Deferrals: undefined;
+  Replacement: undefined;
+
+  Locations: OfficeErrand | undefined;
+
+  Violations: undefined;
+  ViolationDetail: {violationId: string};
+
+  Exams: undefined;
+  PlatePick: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<
+  StackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,53 @@
+import {
+  API_BASE_PATH,
+  ENDPOINTS,
+  refusalBodySchema,
+  type EndpointName,
+} from '@lutong/contract';
+
+interface TestRequest {
+  token?: string;
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: unknown;
+  photo?: Buffer;
+  idempotencyKey?: string;
+}
+
+function createBody({body, photo}: TestRequest) {
+  if (!photo) {
+    return JSON.stringify(body);
+  }
+  const form = new FormData();
+  form.append('photo', new Blob([photo], {type: 'image/jpeg'}), 'photo.jpg');
+  return form;
+}
+
+/** Calls an endpoint, and throws if the response breaks the contract's schema. */
+export async function callEndpoint(
+  origin: string,
+  name: EndpointName,
+  request: TestRequest = {},
+) {
+  const endpoint = ENDPOINTS[name];
+  const path = endpoint.path.replace(/:(\w+)/g, (_match, key) =>
+    encodeURIComponent(request.params[key]),
+  );
+  const response = await fetch(
+    `${origin}${API_BASE_PATH}${path}?${new URLSearchParams(request.query)}`,
+    {
+      method: endpoint.method.toUpperCase(),
+      headers: {
+        ...(request.token && {authorization: `Bearer ${request.token}`}),
+        ...(request.body !== undefined && {'content-type': 'application/json'}),
+        ...(request.idempotencyKey && {
+          'idempotency-key': request.idempotencyKey,
+        }),
+      },
+      body: createBody(request),
+    },
+  );
+  const body = JSON.parse(await response.text());
+  (response.ok ? endpoint.response : refusalBodySchema).parse(body);
+  return {status: response.status, body};
+}
