@@ -25,6 +25,7 @@ export function TabNavigator(): ReactNode {
   const {t} = useTranslation();
   return (
     <Tab.Navigator
+      detachInactiveScreens
       tabBar={renderTabBar}
       screenOptions={({route}) => ({
         header: renderHeader,

@@ -1,11 +1,10 @@
 import {
-  DefaultTheme,
+  DefaultTheme as NavigationDefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   useTheme,
   type MD3Theme,
 } from 'react-native-paper';
@@ -17,15 +16,16 @@ export interface Theme extends MD3Theme {
   navigation: NavigationTheme;
 }
 
-function createTheme(base: MD3Theme, roles: Colors): Theme {
+function createTheme(roles: Colors, dark: boolean): Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     roles,
     fonts: configureFonts({
       config: {fontFamily: FONT_FAMILIES.medium, letterSpacing: 0},
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: roles.primary,
       onPrimary: roles.onPrimary,
       background: roles.page,
@@ -50,8 +50,8 @@ function createTheme(base: MD3Theme, roles: Colors): Theme {
       },
     },
     navigation: {
-      ...DefaultTheme,
-      dark: base.dark,
+      ...NavigationDefaultTheme,
+      dark,
       colors: {
         primary: roles.primary,
         background: roles.page,
@@ -65,8 +65,8 @@ function createTheme(base: MD3Theme, roles: Colors): Theme {
 }
 
 export const THEMES = {
-  light: createTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: createTheme(MD3DarkTheme, DARK_COLORS),
+  light: createTheme(LIGHT_COLORS, false),
+  dark: createTheme(DARK_COLORS, true),
 };
 
 export function useColors(): Colors {

@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const signIn: typeof en.signIn = {
-  tagline: '车驾业务掌上办，到期提醒不错过。',
+  tagline: '车驾业务掌上办\n到期提醒不错过',
   title: '登录或注册',
   hint: '我们将通过短信向您发送验证码。',
   phone: '手机号码',

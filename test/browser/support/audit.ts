@@ -24,11 +24,9 @@ async function forEachTheme(
 
 export function saveScreenshots(page: Page, selector: string, name: string) {
   return forEachTheme(page, theme =>
-    page
-      .locator(selector)
-      .screenshot({
-        path: path.join(SCREENSHOT_DIRECTORY, `${name}.${theme}.png`),
-      }),
+    page.locator(selector).screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `${name}.${theme}.png`),
+    }),
   );
 }
 

@@ -1,0 +1,16 @@
+import type {EndpointName, RequestInput, ResponseBody} from '@lutong/contract';
+import {accountResponders} from './account';
+import {linkingResponders} from './linking';
+
+export type Responders = {
+  [Name in EndpointName]: (
+    records: Record<string, any>,
+    request: RequestInput<Name>,
+  ) => ResponseBody<Name>;
+};
+
+/** Each reads or writes `records`. None applies a business rule. */
+export const responders: Responders = {
+  ...accountResponders,
+  ...linkingResponders,
+};
