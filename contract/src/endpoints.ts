@@ -4,6 +4,7 @@ import {homeEndpoints} from './home/endpoints';
 import {licenceEndpoints} from './licence/endpoints';
 import {photoEndpoints} from './photos/endpoints';
 import {regionEndpoints} from './regions/endpoints';
+import {reminderEndpoints} from './reminders/endpoints';
 import {vehicleEndpoints} from './vehicles/endpoints';
 
 /** Routes match in this order, so the most frequent reads come first. */
@@ -11,6 +12,7 @@ export const ENDPOINTS = {
   ...homeEndpoints,
   ...vehicleEndpoints,
   ...licenceEndpoints,
+  ...reminderEndpoints,
   ...accountEndpoints,
   ...regionEndpoints,
   ...photoEndpoints,

@@ -25,6 +25,7 @@ export * from './refusals';
 export * from './regions/provinces';
 export * from './regions/rules';
 export * from './regions/schemas';
+export * from './reminders/messages';
 export * from './reminders/schemas';
 export * from './vehicles/rules';
 export * from './vehicles/schemas';

@@ -7,6 +7,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {RemindersScreen} from '../screens/reminders/RemindersScreen';
 import type {TabParams} from '../types/navigation';
 import {ScreenHeader} from './ScreenHeader';
 import {TabBar} from './TabBar';
@@ -25,7 +26,6 @@ export function TabNavigator(): ReactNode {
   const {t} = useTranslation();
   return (
     <Tab.Navigator
-      detachInactiveScreens
       tabBar={renderTabBar}
       screenOptions={({route}) => ({
         header: renderHeader,
@@ -36,6 +36,7 @@ export function TabNavigator(): ReactNode {
         component={HomeScreen}
         options={{headerShown: false}}
       />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

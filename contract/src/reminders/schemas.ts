@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {isoDateSchema} from '../common/schemas';
+import {idSchema, isoDateSchema, timestampSchema} from '../common/schemas';
 
 /** The facts of a reminder, from which each language builds its text. */
 export const reminderContentSchema = z.discriminatedUnion('kind', [
@@ -33,3 +33,15 @@ export const reminderContentSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type ReminderContent = z.infer<typeof reminderContentSchema>;
+
+export const reminderSchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema,
+    targetId: idSchema,
+    message: z.string().describe('In English'),
+    createdAt: timestampSchema,
+    read: z.boolean(),
+  })
+  .and(reminderContentSchema);
+export type Reminder = z.infer<typeof reminderSchema>;

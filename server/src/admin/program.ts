@@ -1,5 +1,6 @@
 import {Command} from 'commander';
 import {createContext, type CoreServices} from '../features/common/context';
+import {runDailyJob} from '../features/daily/dailyJob';
 import {createImportCommand} from './importCommand';
 import {createRegionCommand} from './regionCommand';
 import {createStaffCommand} from './staffCommand';
@@ -25,10 +26,22 @@ export function createAdminProgram(
     .description('Bring the database schema up to date')
     .action(() => runTask(async () => 'The database is up to date.'));
 
+  const dailyCommand = new Command('daily')
+    .description('Run the daily job now; it is safe to repeat')
+    .action(() =>
+      runTask(async context => {
+        const counts = await runDailyJob(context);
+        return Object.entries(counts)
+          .map(([step, count]) => `${step}: ${count}`)
+          .join('\n');
+      }),
+    );
+
   return new Command('admin')
     .description("Lutong's operator commands")
     .addCommand(migrateCommand)
     .addCommand(createImportCommand(runTask))
     .addCommand(createRegionCommand(runTask))
-    .addCommand(createStaffCommand(runTask));
+    .addCommand(createStaffCommand(runTask))
+    .addCommand(dailyCommand);
 }

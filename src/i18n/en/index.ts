@@ -4,4 +4,5 @@ export * from './errors';
 export * from './home';
 export * from './licence';
 export * from './photos';
+export * from './reminders';
 export * from './vehicles';

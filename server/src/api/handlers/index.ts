@@ -4,6 +4,7 @@ import {accountHandlers} from './account';
 import {licenceHandlers} from './licence';
 import {photoHandlers} from './photos';
 import {regionHandlers} from './regions';
+import {reminderHandlers} from './reminders';
 import {vehicleHandlers} from './vehicles';
 
 export const handlers: Handlers = {
@@ -12,5 +13,6 @@ export const handlers: Handlers = {
   ...licenceHandlers,
   ...photoHandlers,
   ...regionHandlers,
+  ...reminderHandlers,
   ...vehicleHandlers,
 };

@@ -1,7 +1,8 @@
 export default `
 create table instance (
   environment text not null,
-  key_fingerprint text not null
+  key_fingerprint text not null,
+  last_daily_run date
 );
 
 create table cities (

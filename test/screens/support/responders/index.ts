@@ -1,6 +1,7 @@
 import type {EndpointName, RequestInput, ResponseBody} from '@lutong/contract';
 import {accountResponders} from './account';
 import {linkingResponders} from './linking';
+import {reminderResponders} from './reminders';
 
 export type Responders = {
   [Name in EndpointName]: (
@@ -13,4 +14,5 @@ export type Responders = {
 export const responders: Responders = {
   ...accountResponders,
   ...linkingResponders,
+  ...reminderResponders,
 };

@@ -1,0 +1,21 @@
+import type {Knex} from 'knex';
+import {PAGE_SIZE, type Page} from '@lutong/contract';
+
+/** Reads one page of `query`, newest first by its `sequence` column. */
+export async function readPageBySequence<Row extends {sequence: string}, Item>(
+  query: Knex.QueryBuilder,
+  after: string | undefined,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  if (after !== undefined) {
+    query.where('sequence', '<', after);
+  }
+  const rows: Row[] = await query
+    .orderBy('sequence', 'desc')
+    .limit(PAGE_SIZE + 1);
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(toItem),
+    next: lastRow?.sequence ?? null,
+  };
+}
