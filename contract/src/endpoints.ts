@@ -2,6 +2,7 @@ import type {z} from 'zod';
 import {accountEndpoints} from './account/endpoints';
 import {homeEndpoints} from './home/endpoints';
 import {licenceEndpoints} from './licence/endpoints';
+import {officeEndpoints} from './offices/endpoints';
 import {photoEndpoints} from './photos/endpoints';
 import {regionEndpoints} from './regions/endpoints';
 import {reminderEndpoints} from './reminders/endpoints';
@@ -15,6 +16,7 @@ export const ENDPOINTS = {
   ...reminderEndpoints,
   ...accountEndpoints,
   ...regionEndpoints,
+  ...officeEndpoints,
   ...photoEndpoints,
 };
 

@@ -2,6 +2,7 @@ import {homeQuery} from '../../features/home/homeQuery';
 import type {Handlers} from '../handlerTypes';
 import {accountHandlers} from './account';
 import {licenceHandlers} from './licence';
+import {officeHandlers} from './offices';
 import {photoHandlers} from './photos';
 import {regionHandlers} from './regions';
 import {reminderHandlers} from './reminders';
@@ -11,6 +12,7 @@ export const handlers: Handlers = {
   getHome: homeQuery,
   ...accountHandlers,
   ...licenceHandlers,
+  ...officeHandlers,
   ...photoHandlers,
   ...regionHandlers,
   ...reminderHandlers,

@@ -1,6 +1,7 @@
 import type {EndpointName, RequestInput, ResponseBody} from '@lutong/contract';
 import {accountResponders} from './account';
 import {linkingResponders} from './linking';
+import {officeResponders} from './offices';
 import {reminderResponders} from './reminders';
 
 export type Responders = {
@@ -14,5 +15,6 @@ export type Responders = {
 export const responders: Responders = {
   ...accountResponders,
   ...linkingResponders,
+  ...officeResponders,
   ...reminderResponders,
 };

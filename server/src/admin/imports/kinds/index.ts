@@ -1,5 +1,8 @@
 import {cityImport} from './cities';
+import {holidayImport} from './holidays';
 import {licenceImport} from './licences';
+import {officeExceptionImport} from './officeExceptions';
+import {officeImport} from './offices';
 import {vehicleImport} from './vehicles';
 import {violationImport} from './violations';
 
@@ -8,6 +11,9 @@ export const IMPORT_KINDS = {
   vehicles: vehicleImport,
   licences: licenceImport,
   violations: violationImport,
+  offices: officeImport,
+  'office-exceptions': officeExceptionImport,
+  holidays: holidayImport,
 };
 
 export type ImportKindName = keyof typeof IMPORT_KINDS;
