@@ -83,15 +83,13 @@ describe('date reminders', () => {
     const licence = await createLinkedLicence(user, {
       valid_until: '2027-01-20',
     });
-    await server
-      .db('licence_deferrals')
-      .insert({
-        licence_id: licence.id,
-        obligation: 'renewal',
-        original_date: '2027-01-20',
-        deferred_until: '2027-02-05',
-        granted_at: TODAY,
-      });
+    await server.db('licence_deferrals').insert({
+      licence_id: licence.id,
+      obligation: 'renewal',
+      original_date: '2027-01-20',
+      deferred_until: '2027-02-05',
+      granted_at: TODAY,
+    });
     await runJobOn(TODAY);
     const {body} = await user.call('listReminders');
     expect(body.items.map(({message}) => message)).toEqual([

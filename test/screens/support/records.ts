@@ -1,4 +1,4 @@
-import type {Licence, User, Vehicle} from '@lutong/contract';
+import type {Home, Licence, User, Vehicle} from '@lutong/contract';
 import {START_TIME} from '../../support/clock';
 
 export const USER: User = {
@@ -41,4 +41,13 @@ export const LICENCE: Licence = {
   status: 'valid',
   deferrals: [],
   asOf: START_TIME,
+};
+
+export const HOME: Home = {
+  user: USER,
+  vehicles: [],
+  licence: null,
+  violations: {unhandledCount: 0, unpaidCount: 0, regions: []},
+  unreadCount: 0,
+  regionFeatures: [],
 };

@@ -1,14 +1,13 @@
-import {LICENCE, VEHICLE} from '../records';
+import {HOME, LICENCE, VEHICLE} from '../records';
 import type {Responders} from '.';
 import {accountResponders} from './account';
 
 export const linkingResponders = {
   getHome: records => ({
+    ...HOME,
     user: records.user,
     vehicles: records.vehicles,
     licence: records.licence,
-    violations: {unhandledCount: 0, unpaidCount: 0, regions: []},
-    unreadCount: 0,
     regionFeatures: accountResponders.listRegionFeatures(records, {
       query: {region: records.user.homeRegion},
     }).items,
