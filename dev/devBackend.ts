@@ -4,21 +4,31 @@ import type {
   CoreServices,
   Services,
 } from '../server/src/features/common/context';
+import {createPaymentClient} from '../server/src/gateways/paymentClient';
 import {SAMPLE_PEOPLE} from './sampleData';
 import {createCodeInbox, type CodeInbox} from './standIns/codeInbox';
+import {
+  createPaymentAuthority,
+  type PaymentAuthority,
+} from './standIns/paymentAuthority';
 
-interface DevBackend {
+interface DevBackend extends Pick<Services, 'paymentGateway'> {
   router: Express;
   inbox: CodeInbox;
+  paymentAuthority: PaymentAuthority;
 }
 
 /** The real server with stand-in gateways, plus the routes under /dev. */
 export function createDevBackend(
   services: CoreServices & Pick<Services, 'logger'>,
+  origin: string,
 ): DevBackend {
   const inbox = createCodeInbox();
+  const paymentAuthority = createPaymentAuthority(origin, services.getNow);
+  const paymentGateway = createPaymentClient(paymentAuthority.settings);
   const router = express()
-    .use(createApp({...services, codeSender: inbox}))
+    .use(createApp({...services, codeSender: inbox, paymentGateway}))
+    .use(paymentAuthority.router)
     .get('/dev/inbox', (_request, response) => {
       response.json(inbox.messages);
     })
@@ -33,5 +43,5 @@ export function createDevBackend(
         })),
       );
     });
-  return {router, inbox};
+  return {router, inbox, paymentAuthority, paymentGateway};
 }

@@ -39,11 +39,14 @@ async function runDevServer(): Promise<void> {
   );
   const origin = `http://${HOST}:${server.port}`;
   app.use(
-    createDevBackend({
-      ...batchServices,
-      db: requestPool,
-      logger: createLogger(),
-    }).router,
+    createDevBackend(
+      {
+        ...batchServices,
+        db: requestPool,
+        logger: createLogger(),
+      },
+      origin,
+    ).router,
   );
 
   const {createServer} = await import('vite');

@@ -7,6 +7,7 @@ import {photoEndpoints} from './photos/endpoints';
 import {regionEndpoints} from './regions/endpoints';
 import {reminderEndpoints} from './reminders/endpoints';
 import {vehicleEndpoints} from './vehicles/endpoints';
+import {violationEndpoints} from './violations/endpoints';
 
 /** Routes match in this order, so the most frequent reads come first. */
 export const ENDPOINTS = {
@@ -18,6 +19,7 @@ export const ENDPOINTS = {
   ...regionEndpoints,
   ...officeEndpoints,
   ...photoEndpoints,
+  ...violationEndpoints,
 };
 
 export type Endpoints = typeof ENDPOINTS;

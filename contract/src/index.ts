@@ -33,4 +33,5 @@ export * from './reminders/messages';
 export * from './reminders/schemas';
 export * from './vehicles/rules';
 export * from './vehicles/schemas';
+export * from './violations/rules';
 export * from './violations/schemas';

@@ -60,6 +60,20 @@ export const REFUSALS = {
   licence_not_owned: [422, 'Licence not registered to you'],
   file_number_incorrect: [422, 'The file number does not match your licence'],
   registry_check_limit: [429, 'Too many failed tries today'],
+
+  violation_already_handled: [409, 'This violation has been handled'],
+  driver_licence_required: [422, 'Link your licence first'],
+  driver_licence_invalid: [422, 'Your licence is not valid'],
+  points_limit: [409, 'This would take your licence over 12 points'],
+  points_changed: [
+    409,
+    'The points have changed. Check them and confirm again.',
+  ],
+  violation_not_handled: [409, 'Handle the violation before paying'],
+  nothing_to_pay: [409, 'There is nothing left to pay'],
+  payment_pending: [409, 'Your payment is being confirmed'],
+  payment_mismatched: [409, 'The amount received differs from the fine'],
+  signature_invalid: [403, 'The signature does not match the message'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

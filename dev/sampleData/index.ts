@@ -8,9 +8,11 @@ import {ACCOUNT_PEOPLE} from './accountPeople';
 import {LINKING_PEOPLE} from './linkingPeople';
 import {loadRegions} from './regions';
 import type {SamplePerson} from './samplePerson';
+import {VIOLATION_PEOPLE} from './violationPeople';
 
 export const SAMPLE_PEOPLE: SamplePerson[] = [
   ...LINKING_PEOPLE,
+  ...VIOLATION_PEOPLE,
   ...ACCOUNT_PEOPLE,
 ];
 

@@ -1,6 +1,7 @@
 import express, {type Express} from 'express';
 import {API_BASE_PATH} from '@lutong/contract';
 import {createHealthRouter} from './api/health';
+import {createPaymentRouter} from './api/paymentRouter';
 import {createApiRouter} from './api/router';
 import {createDeskRouter} from './desk/router';
 import type {Services} from './features/common/context';
@@ -15,6 +16,7 @@ export function createApp(
     .disable('etag')
     .set('trust proxy', trustedProxies || false)
     .use(API_BASE_PATH, createApiRouter(services))
+    .use(createPaymentRouter(services))
     .use('/desk', createDeskRouter(services))
     .use('/health', createHealthRouter(services));
 }

@@ -2,6 +2,7 @@ import {createApp} from './app';
 import {createRequestPool} from './db/connection';
 import {openDatabase} from './db/openDatabase';
 import {createSecrets} from './features/common/secrets';
+import {createPaymentClient} from './gateways/paymentClient';
 import {createSmsGateway} from './gateways/smsGateway';
 import {startHttpServer, waitForShutdownSignal} from './httpServer';
 import {createLogger} from './logger';
@@ -24,6 +25,7 @@ async function runServer(): Promise<void> {
       secrets,
       logger,
       getNow: () => new Date(),
+      paymentGateway: createPaymentClient(settings),
       codeSender: createSmsGateway(
         settings.SMS_GATEWAY_URL,
         settings.SMS_GATEWAY_TOKEN,

@@ -13,7 +13,7 @@ const secretSchema = z
     'is too weak; generate one with `openssl rand -base64 32`',
   );
 
-const secureUrlSchema = z
+export const secureUrlSchema = z
   .string('is not set')
   .refine(
     url =>
@@ -32,7 +32,15 @@ export const adminSettingsSchema = z.object({
 });
 export type AdminSettings = z.infer<typeof adminSettingsSchema>;
 
+const paymentSettingsSchema = z.object({
+  PUBLIC_ORIGIN: secureUrlSchema,
+  PAYMENT_GATEWAY_URL: secureUrlSchema,
+  PAYMENT_GATEWAY_KEY: secretSchema,
+});
+export type PaymentSettings = z.infer<typeof paymentSettingsSchema>;
+
 export const serverSettingsSchema = adminSettingsSchema.extend({
+  ...paymentSettingsSchema.shape,
   PORT: z.coerce
     .number('must be a port number')
     .int()

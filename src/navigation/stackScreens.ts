@@ -8,6 +8,10 @@ import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
 import {VehicleDetailScreen} from '../screens/vehicles/VehicleDetailScreen';
 import {VehiclesScreen} from '../screens/vehicles/VehiclesScreen';
+import {HandleViolationScreen} from '../screens/violations/HandleViolationScreen';
+import {PaymentScreen} from '../screens/violations/PaymentScreen';
+import {ViolationDetailScreen} from '../screens/violations/ViolationDetailScreen';
+import {ViolationsScreen} from '../screens/violations/ViolationsScreen';
 import type {ScreenProps, StackParams} from '../types/navigation';
 import {TabNavigator} from './TabNavigator';
 
@@ -47,6 +51,16 @@ export const SCREENS_BY_PHASE: Record<SessionPhase, ScreenTable> = {
       title: 'vehicles.detailTitle',
     },
     Licence: {component: LicenceScreen, title: 'licence.title'},
+    Violations: {component: ViolationsScreen, title: 'violations.title'},
+    ViolationDetail: {
+      component: ViolationDetailScreen,
+      title: 'violations.detailTitle',
+    },
+    HandleViolation: {
+      component: HandleViolationScreen,
+      title: 'violations.handleTitle',
+    },
+    Payment: {component: PaymentScreen, title: 'payment.title'},
     ...REGISTRATION_SCREENS,
   },
 };

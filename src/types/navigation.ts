@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
-import type {Feature, IsoDate} from '@lutong/contract';
+import type {Feature, IsoDate, PaymentPage} from '@lutong/contract';
 
 export type TabParams = {
   Home: undefined;
@@ -35,6 +35,8 @@ export type StackParams = {
 
   Violations: undefined;
   ViolationDetail: {violationId: string};
+  HandleViolation: {violationId: string};
+  Payment: {violationId: string; page: PaymentPage};
 
   Exams: undefined;
   PlatePick: undefined;

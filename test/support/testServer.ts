@@ -35,11 +35,14 @@ export async function startTestServer() {
   const app = express();
   const httpServer = await startHttpServer(app, 0, '127.0.0.1');
   const origin = `http://127.0.0.1:${httpServer.port}`;
-  const {router, ...standIns} = createDevBackend({
-    ...services,
-    db: requestPool,
-    logger,
-  });
+  const {router, ...standIns} = createDevBackend(
+    {
+      ...services,
+      db: requestPool,
+      logger,
+    },
+    origin,
+  );
   app.use(router);
 
   return {

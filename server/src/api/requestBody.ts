@@ -9,6 +9,9 @@ import {
 import {createValidationRefusal, Refusal} from '../features/common/refusal';
 
 const parseJson = promisify(express.json({limit: MAX_JSON_BODY_BYTES}));
+const parseText = promisify(
+  express.text({type: '*/*', limit: MAX_JSON_BODY_BYTES}),
+);
 const parseMultipart = promisify(
   multer({limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0}}).single(
     PHOTO_FIELD_NAME,
@@ -21,6 +24,15 @@ export async function readJsonBody(
 ): Promise<unknown> {
   await parseJson(request, response);
   return request.body ?? {};
+}
+
+/** For a signed message, whose signature covers the unparsed body. */
+export async function readTextBody(
+  request: Request,
+  response: Response,
+): Promise<string> {
+  await parseText(request, response);
+  return request.body ?? '';
 }
 
 export async function readPhotoUpload(

@@ -34,7 +34,7 @@ function rejectAfterTimeout(
 }
 
 /** Sends the operation's result or refusal, and logs fields that hold no user input. */
-function createJsonHandler(
+export function createJsonHandler(
   {logger, getNow}: Services,
   endpoint: string,
   operation: Operation,

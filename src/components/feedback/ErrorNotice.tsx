@@ -17,6 +17,9 @@ const CODES_THAT_NEED_AN_OFFICE: string[] = [
   'vehicle_not_owned',
   'licence_not_owned',
   'registry_check_limit',
+  'driver_licence_invalid',
+  'points_limit',
+  'payment_mismatched',
 ] satisfies RefusalCode[];
 
 function hasHint(code: string): code is keyof typeof refusalHints {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 import {
   formatPlateNumber,
+  isHandledWarning,
   type Violation,
   type ViolationState,
 } from '@lutong/contract';
@@ -22,15 +23,18 @@ const STATE_TONES: Record<ViolationState, Tone> = {
 };
 
 export function ViolationStateChip({
-  state,
+  violation,
 }: {
-  state: ViolationState;
+  violation: Violation;
 }): ReactNode {
   const {t} = useTranslation();
+  if (isHandledWarning(violation)) {
+    return <StatusChip label={t('violations.handledWarning')} tone="success" />;
+  }
   return (
     <StatusChip
-      label={t(`violationStates.${state}`)}
-      tone={STATE_TONES[state]}
+      label={t(`violationStates.${violation.state}`)}
+      tone={STATE_TONES[violation.state]}
     />
   );
 }
@@ -47,7 +51,7 @@ export function ViolationCard({violation}: {violation: Violation}): ReactNode {
         <AppText variant="caption" color="muted">
           {formatOfficialTime(violation.occurredAt)}
         </AppText>
-        <ViolationStateChip state={violation.state} />
+        <ViolationStateChip violation={violation} />
       </Row>
       <AppText variant="title">{violation.description}</AppText>
       <Row gap="sm">

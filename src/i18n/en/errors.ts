@@ -31,4 +31,11 @@ export const refusalHints = {
     'Copy the 12 digits at the upper right of the second page.',
   registry_check_limit:
     'You can try again after midnight, Beijing time. If it is urgent, an office can help today.',
+  driver_licence_invalid:
+    'With an expired, suspended or revoked licence, a violation must be handled at an office.',
+  points_limit: 'This violation must be handled at an office.',
+  payment_pending:
+    'Do not pay again. The fine shows as paid once the payment authority confirms it.',
+  payment_mismatched:
+    'Do not pay again. Take your payment record to an office to have it corrected.',
 };

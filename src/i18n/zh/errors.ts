@@ -81,6 +81,17 @@ export const refusals: typeof en.refusals = {
   licence_not_owned: '该驾驶证未登记在您名下',
   file_number_incorrect: '档案编号与您的驾驶证不符',
   registry_check_limit: '今日核验失败次数过多',
+
+  violation_already_handled: '该违法记录已处理',
+  driver_licence_required: '请先绑定驾驶证',
+  driver_licence_invalid: '您的驾驶证状态异常',
+  points_limit: '处理后累积记分将超过 12 分',
+  points_changed: '记分已有变化，请核对后重新确认。',
+  violation_not_handled: '请先处理违法记录，再缴纳罚款',
+  nothing_to_pay: '没有需要缴纳的罚款',
+  payment_pending: '缴款结果确认中',
+  payment_mismatched: '到账金额与罚款金额不符',
+  signature_invalid: '签名与报文不符',
 };
 
 export const refusalHints: typeof en.refusalHints = {
@@ -96,4 +107,8 @@ export const refusalHints: typeof en.refusalHints = {
     '只能绑定本人的驾驶证。新领的驾驶证可能尚未更新，请过几天再试，或到办事网点咨询。',
   file_number_incorrect: '请对照驾驶证副页右上角的 12 位数字填写。',
   registry_check_limit: '北京时间零点后可再次尝试。如需急办，请前往办事网点。',
+  driver_licence_invalid: '驾驶证已过期、被暂扣或吊销的，须到办事网点处理。',
+  points_limit: '该违法记录须到办事网点处理。',
+  payment_pending: '请勿重复缴款。收款机构确认后将显示为已缴款。',
+  payment_mismatched: '请勿重复缴款。请携带缴款凭证到办事网点核实更正。',
 };

@@ -6,3 +6,4 @@ export * from './licence';
 export * from './photos';
 export * from './reminders';
 export * from './vehicles';
+export * from './violations';

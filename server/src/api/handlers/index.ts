@@ -7,6 +7,7 @@ import {photoHandlers} from './photos';
 import {regionHandlers} from './regions';
 import {reminderHandlers} from './reminders';
 import {vehicleHandlers} from './vehicles';
+import {violationHandlers} from './violations';
 
 export const handlers: Handlers = {
   getHome: homeQuery,
@@ -17,4 +18,5 @@ export const handlers: Handlers = {
   ...regionHandlers,
   ...reminderHandlers,
   ...vehicleHandlers,
+  ...violationHandlers,
 };

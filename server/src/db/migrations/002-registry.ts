@@ -77,8 +77,11 @@ create table violations (
   handler_person_id uuid references people,
   driver_licence_id uuid references licences,
   handled_at timestamptz,
-  payment_ref text
+  payment_ref text,
+  -- When it was last handled or paid in Lutong. Imports leave it alone.
+  updated_at timestamptz
 );
+create index on violations (updated_at) where updated_at is not null;
 create index on violations (vehicle_id, occurred_at);
 create index on violations (region);
 create index on violations (handler_person_id) where handler_person_id is not null;

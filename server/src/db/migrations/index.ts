@@ -2,12 +2,14 @@ import type {Knex} from 'knex';
 import accounts from './001-accounts';
 import registry from './002-registry';
 import offices from './003-offices';
+import payments from './005-payments';
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS: [name: string, sql: string][] = [
   ['001-accounts', accounts],
   ['002-registry', registry],
   ['003-offices', offices],
+  ['005-payments', payments],
 ];
 
 export const migrationSource: Knex.MigrationSource<[string, string]> = {

@@ -55,4 +55,5 @@ export interface ViolationRow {
   driver_licence_id: string | null;
   handled_at: Date | null;
   payment_ref: string | null;
+  updated_at: Date | null;
 }

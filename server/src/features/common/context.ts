@@ -5,6 +5,7 @@ import {
   type IsoDate,
   type Verification,
 } from '@lutong/contract';
+import type {PaymentGateway} from '../payments/paymentGateway';
 import type {Secrets} from './secrets';
 
 export interface CodeSender {
@@ -22,6 +23,7 @@ export interface CoreServices {
 export interface Services extends CoreServices {
   logger: Logger;
   codeSender: CodeSender;
+  paymentGateway: PaymentGateway;
 }
 
 /** One operation's view: `db` may be a transaction, and the time is fixed. */

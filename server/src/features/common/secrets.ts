@@ -20,7 +20,9 @@ export interface Secrets {
   keyFingerprint: string;
   /** An HMAC of `value`. Hashes with different purposes never match. */
   computeHash(purpose: string, value: string): Buffer;
-  /** The keyed digest of a normalised ID number, formatted as a UUID. */
+  /** `computeHash`, truncated and formatted as a UUID. */
+  computeId(purpose: string, value: string): string;
+  /** The keyed digest of a normalised ID number. */
   getPersonId(idNumber: string): string;
   sealText(text: string): Buffer;
   unsealText(sealed: Buffer): string;
@@ -40,13 +42,17 @@ export function createSecrets(secretKey: string): Secrets {
     return createHmac('sha256', hashKey).update(`${purpose}:${value}`).digest();
   }
 
+  function computeId(purpose: string, value: string): string {
+    return computeHash(purpose, value)
+      .toString('hex', 0, 16)
+      .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  }
+
   return {
     keyFingerprint: computeHash('fingerprint', '').toString('hex'),
     computeHash,
-    getPersonId: idNumber =>
-      computeHash('person', idNumber)
-        .toString('hex', 0, 16)
-        .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
+    computeId,
+    getPersonId: idNumber => computeId('person', idNumber),
     sealText(text) {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(CIPHER, sealKey, nonce);

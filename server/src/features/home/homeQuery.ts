@@ -12,7 +12,10 @@ import {
   linkedVehiclesQuery,
   type LinkedVehicleRow,
 } from '../vehicles/linkedVehicles';
-import {VISIBLE_VIOLATIONS_SQL} from '../violations/visibleViolations';
+import {
+  OPEN_VIOLATION_SQL,
+  VISIBLE_VIOLATIONS_SQL,
+} from '../violations/visibleViolations';
 
 type HomeJson = Omit<Home, 'user' | 'vehicles' | 'licence'> & {
   user: AccountRow;
@@ -43,7 +46,7 @@ const REGION_FEATURES_SQL = `
 export const homeQuery: AccountQuery<HomeJson, Home> = {
   sql: `
     with open_violations as (
-      select region, state from (${VISIBLE_VIOLATIONS_SQL}) visible where state <> 'paid')
+      select region, state from (${VISIBLE_VIOLATIONS_SQL}) visible where ${OPEN_VIOLATION_SQL})
     select json_build_object(
       'user', (${userQuery.sql}),
       'vehicles', (${linkedVehiclesQuery.sql}),

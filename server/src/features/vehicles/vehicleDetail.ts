@@ -1,6 +1,7 @@
 import {PAGE_SIZE, type VehicleDetail} from '@lutong/contract';
 import type {AccountContext} from '../common/context';
 import {
+  OPEN_VIOLATION_SQL,
   selectVisibleViolations,
   toViolation,
 } from '../violations/visibleViolations';
@@ -13,7 +14,7 @@ export async function getVehicleDetail(
   const vehicle = await getLinkedVehicle(context, vehicleId);
   const openViolations = selectVisibleViolations(context)
     .where({vehicle_id: vehicleId})
-    .whereNot({state: 'paid'});
+    .whereRaw(OPEN_VIOLATION_SQL);
   const [rows, totals] = await Promise.all([
     openViolations.clone().orderBy('occurred_at', 'desc').limit(PAGE_SIZE),
     openViolations.clone().first<VehicleDetail['openViolationTotals']>(

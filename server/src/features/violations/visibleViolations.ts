@@ -8,13 +8,20 @@ import {LINKED_VEHICLES_SQL} from '../vehicles/linkedVehicles';
 export const OCCURRED_UNDER_OWNER_SQL = `
   violation.occurred_at >= (vehicle.owned_since + 1)::timestamp at time zone 'Asia/Shanghai'`;
 
-/** What `account` may see: its linked vehicles' violations, and those it handled. */
+/** Still to be handled or paid. A handled warning has no fine, so it is not open. */
+export const OPEN_VIOLATION_SQL = `(state = 'unhandled' or state = 'handled_unpaid' and fine > 0)`;
+
+/**
+ * What `account` may see: its linked vehicles' violations, and those it handled.
+ * Until it is verified, its `person_id` is only a claim.
+ */
 export const VISIBLE_VIOLATIONS_SQL = `
   select violation.* from ${LINKED_VEHICLES_SQL}
   join violations violation on violation.vehicle_id = vehicle.id
   where violation.handler_person_id is null and ${OCCURRED_UNDER_OWNER_SQL}
   union all
-  select * from violations where handler_person_id = account.person_id`;
+  select * from violations
+  where handler_person_id = account.person_id and account.verification = 'verified'`;
 
 export function selectVisibleViolations({
   db,

@@ -3,6 +3,7 @@ import {accountResponders} from './account';
 import {linkingResponders} from './linking';
 import {officeResponders} from './offices';
 import {reminderResponders} from './reminders';
+import {violationResponders} from './violations';
 
 export type Responders = {
   [Name in EndpointName]: (
@@ -17,4 +18,5 @@ export const responders: Responders = {
   ...linkingResponders,
   ...officeResponders,
   ...reminderResponders,
+  ...violationResponders,
 };

@@ -1,4 +1,5 @@
 import {cityImport} from './cities';
+import {evidencePhotoImport} from './evidencePhotos';
 import {holidayImport} from './holidays';
 import {licenceImport} from './licences';
 import {officeExceptionImport} from './officeExceptions';
@@ -11,6 +12,7 @@ export const IMPORT_KINDS = {
   vehicles: vehicleImport,
   licences: licenceImport,
   violations: violationImport,
+  'evidence-photos': evidencePhotoImport,
   offices: officeImport,
   'office-exceptions': officeExceptionImport,
   holidays: holidayImport,
