@@ -1,9 +1,11 @@
 import type {z} from 'zod';
 import {accountEndpoints} from './account/endpoints';
+import {examEndpoints} from './exams/endpoints';
 import {homeEndpoints} from './home/endpoints';
 import {licenceEndpoints} from './licence/endpoints';
 import {officeEndpoints} from './offices/endpoints';
 import {photoEndpoints} from './photos/endpoints';
+import {plateEndpoints} from './plates/endpoints';
 import {regionEndpoints} from './regions/endpoints';
 import {reminderEndpoints} from './reminders/endpoints';
 import {vehicleEndpoints} from './vehicles/endpoints';
@@ -20,6 +22,8 @@ export const ENDPOINTS = {
   ...officeEndpoints,
   ...photoEndpoints,
   ...violationEndpoints,
+  ...examEndpoints,
+  ...plateEndpoints,
 };
 
 export type Endpoints = typeof ENDPOINTS;

@@ -74,6 +74,26 @@ export const REFUSALS = {
   payment_pending: [409, 'Your payment is being confirmed'],
   payment_mismatched: [409, 'The amount received differs from the fine'],
   signature_invalid: [403, 'The signature does not match the message'],
+
+  slot_full: [409, 'Slot full'],
+  slot_closed: [422, 'An exam must be booked at least 1 day ahead'],
+  slot_outside_region: [422, 'This site is outside your exam region'],
+  subject_already_booked: [409, 'You already have a booking for this subject'],
+  cancellation_closed: [
+    409,
+    'Cancellation is allowed until 24 h before the exam',
+  ],
+
+  invoice_not_owned: [422, 'No invoice in your name has this number and VIN'],
+  vehicle_already_registered: [
+    409,
+    'This vehicle is already registered and has a plate',
+  ],
+  plates_exhausted: [409, 'No more plate numbers are available right now'],
+  pattern_unmatched: [409, 'No available number matches this pattern'],
+  plate_refresh_limit: [409, 'All 10 refreshes for today are used'],
+  plate_already_held: [409, 'A plate is already held for this vehicle'],
+  plate_not_offered: [409, 'This number is no longer on offer to you'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

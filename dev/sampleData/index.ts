@@ -5,7 +5,11 @@ import {saveStaff} from '../../server/src/features/staff/staffAccounts';
 import {REVIEWER_LOGIN} from '../reviewerLogin';
 import {insertAccount} from '../seeding/accounts';
 import {ACCOUNT_PEOPLE} from './accountPeople';
+import {EXAM_PEOPLE} from './examPeople';
+import {loadExamSchedule} from './examSchedule';
 import {LINKING_PEOPLE} from './linkingPeople';
+import {PLATE_PEOPLE} from './platePeople';
+import {loadPlateSeries} from './plateSeries';
 import {loadRegions} from './regions';
 import type {SamplePerson} from './samplePerson';
 import {VIOLATION_PEOPLE} from './violationPeople';
@@ -13,6 +17,8 @@ import {VIOLATION_PEOPLE} from './violationPeople';
 export const SAMPLE_PEOPLE: SamplePerson[] = [
   ...LINKING_PEOPLE,
   ...VIOLATION_PEOPLE,
+  ...EXAM_PEOPLE,
+  ...PLATE_PEOPLE,
   ...ACCOUNT_PEOPLE,
 ];
 
@@ -46,6 +52,8 @@ export async function loadSampleData(context: Context): Promise<void> {
       PROVINCES.map(({code}) => code),
     );
     await loadRegions(transaction);
+    await loadExamSchedule(transaction);
+    await loadPlateSeries(transaction);
     for (const person of SAMPLE_PEOPLE) {
       await loadPerson(transaction, person);
     }

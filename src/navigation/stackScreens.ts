@@ -3,7 +3,11 @@ import type {ParseKeys} from 'i18next';
 import {CodeScreen} from '../screens/auth/CodeScreen';
 import {RegisterScreen} from '../screens/auth/RegisterScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ExamBookingScreen} from '../screens/exams/ExamBookingScreen';
+import {ExamsScreen} from '../screens/exams/ExamsScreen';
 import {LicenceScreen} from '../screens/licence/LicenceScreen';
+import {PlateCandidatesScreen} from '../screens/plates/PlateCandidatesScreen';
+import {PlatePickScreen} from '../screens/plates/PlatePickScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
 import {VehicleDetailScreen} from '../screens/vehicles/VehicleDetailScreen';
@@ -61,6 +65,10 @@ export const SCREENS_BY_PHASE: Record<SessionPhase, ScreenTable> = {
       title: 'violations.handleTitle',
     },
     Payment: {component: PaymentScreen, title: 'payment.title'},
+    Exams: {component: ExamsScreen, title: 'exams.title'},
+    ExamBooking: {component: ExamBookingScreen, title: 'exams.bookingTitle'},
+    PlatePick: {component: PlatePickScreen, title: 'plates.title'},
+    PlateCandidates: {component: PlateCandidatesScreen, title: 'plates.title'},
     ...REGISTRATION_SCREENS,
   },
 };

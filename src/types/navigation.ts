@@ -39,7 +39,9 @@ export type StackParams = {
   Payment: {violationId: string; page: PaymentPage};
 
   Exams: undefined;
+  ExamBooking: undefined;
   PlatePick: undefined;
+  PlateCandidates: {pickId: string};
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<

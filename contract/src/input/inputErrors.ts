@@ -48,6 +48,12 @@ export const INPUT_ERROR_MESSAGES = {
 
   file_number_length: 'The file number has 12 digits',
   licence_class_unknown: 'Use licence classes such as C1, A2 or C1D',
+
+  invoice_length: 'An invoice number has 8 digits, or 20 on a digital invoice',
+  invoice_code:
+    'These 12 digits are the invoice code (发票代码). Enter the invoice number (发票号码) below it.',
+  pattern_characters:
+    'Use only letters, digits and ?, without the province and its letter',
 } as const;
 
 export type InputErrorCode = keyof typeof INPUT_ERROR_MESSAGES;

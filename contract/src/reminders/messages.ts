@@ -18,6 +18,8 @@ export const REMINDER_MESSAGES = {
     'Another account has claimed your ID number. If it is approved, this account closes. If that was not you, contact an office now.',
   vehicle_transferred:
     '{{plateNumber}} has a new owner in the registry, so it was unlinked.',
+  plate_hold_ended:
+    'Your hold on {{plateNumber}} ended early because the registry changed. Open Plate Pick to see why.',
 };
 
 export function getReminderMessageKey(

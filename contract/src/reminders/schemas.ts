@@ -27,6 +27,7 @@ export const reminderContentSchema = z.discriminatedUnion('kind', [
         'identity_rejected',
         'recovery_requested',
         'vehicle_transferred',
+        'plate_hold_ended',
       ]),
       plateNumber: z.string().optional(),
     }),

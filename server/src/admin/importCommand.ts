@@ -26,7 +26,7 @@ export function createImportCommand(runTask: TaskRunner): Command {
         });
         return [
           `${counts.read} rows read: ${counts.added} added, ${counts.updated} updated,`,
-          `${counts.unchanged} unchanged, ${counts.skipped} skipped as older.`,
+          `${counts.unchanged} unchanged, ${counts.skipped} skipped as older or unmatched.`,
           ...(flags.dryRun ? ['Dry run: nothing was stored.'] : []),
         ].join(' ');
       }),

@@ -20,6 +20,8 @@ const CODES_THAT_NEED_AN_OFFICE: string[] = [
   'driver_licence_invalid',
   'points_limit',
   'payment_mismatched',
+  'invoice_not_owned',
+  'plates_exhausted',
 ] satisfies RefusalCode[];
 
 function hasHint(code: string): code is keyof typeof refusalHints {

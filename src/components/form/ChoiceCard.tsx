@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {SPACE} from '../../theme/metrics';
 import {useColors} from '../../theme/themes';
@@ -8,7 +8,7 @@ import {Icon, IconDisc, type IconName} from '../basic/Icon';
 import {Column, Row} from '../basic/Layout';
 
 interface ChoiceCardProps {
-  label: string;
+  label: string | ReactElement;
   detail?: string;
   icon?: IconName;
   isSelected: boolean;
@@ -41,9 +41,13 @@ export function ChoiceCard({
           <IconDisc name={icon} tone={isDisabled ? 'muted' : 'accent'} />
         )}
         <Column gap="xs" isFlexible>
-          <AppText variant="title" color={isDisabled ? 'muted' : 'text'}>
-            {label}
-          </AppText>
+          {typeof label === 'string' ? (
+            <AppText variant="title" color={isDisabled ? 'muted' : 'text'}>
+              {label}
+            </AppText>
+          ) : (
+            <Row>{label}</Row>
+          )}
           {detail ? (
             <AppText variant="caption" color="muted">
               {detail}

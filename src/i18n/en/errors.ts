@@ -38,4 +38,12 @@ export const refusalHints = {
     'Do not pay again. The fine shows as paid once the payment authority confirms it.',
   payment_mismatched:
     'Do not pay again. Take your payment record to an office to have it corrected.',
+  slot_full: 'The last seat was just taken. Choose another time or date.',
+  cancellation_closed:
+    'Your seat is kept. If you do not attend, you will be marked absent.',
+  invoice_not_owned:
+    'Check both against the invoice. A new one may not be recorded yet: try again in a few days, or ask at an office.',
+  plates_exhausted:
+    'Numbers that others do not pick return within a day. Try again later, or ask at an office.',
+  pattern_unmatched: 'Try more ? characters. No refresh was used.',
 };

@@ -44,6 +44,10 @@ export const inputErrors: typeof en.inputErrors = {
 
   file_number_length: '档案编号应为 12 位数字',
   licence_class_unknown: '请填写准驾车型，如 C1、A2 或 C1D',
+
+  invoice_length: '发票号码应为 8 位数字，数电发票为 20 位',
+  invoice_code: '这是 12 位的发票代码，请填写其下方的发票号码',
+  pattern_characters: '请只填写字母、数字和 ?，不含省份简称和发牌机关代号',
 };
 
 export const refusals: typeof en.refusals = {
@@ -92,6 +96,20 @@ export const refusals: typeof en.refusals = {
   payment_pending: '缴款结果确认中',
   payment_mismatched: '到账金额与罚款金额不符',
   signature_invalid: '签名与报文不符',
+
+  slot_full: '该场次已约满',
+  slot_closed: '考试须至少提前 1 天预约',
+  slot_outside_region: '该考场不在您的考试地',
+  subject_already_booked: '该科目已有预约',
+  cancellation_closed: '最迟须在开考前 24 小时取消预约',
+
+  invoice_not_owned: '您名下没有与该发票号码和车辆识别代号相符的发票',
+  vehicle_already_registered: '该机动车已注册登记并领取号牌',
+  plates_exhausted: '暂无更多可选号牌号码',
+  pattern_unmatched: '没有符合条件的可选号码',
+  plate_refresh_limit: '今日 10 次换号机会已用完',
+  plate_already_held: '该机动车已有预选号牌',
+  plate_not_offered: '该号码已不可选',
 };
 
 export const refusalHints: typeof en.refusalHints = {
@@ -111,4 +129,11 @@ export const refusalHints: typeof en.refusalHints = {
   points_limit: '该违法记录须到办事网点处理。',
   payment_pending: '请勿重复缴款。收款机构确认后将显示为已缴款。',
   payment_mismatched: '请勿重复缴款。请携带缴款凭证到办事网点核实更正。',
+  slot_full: '最后一个名额刚被预约，请选择其他场次或日期。',
+  cancellation_closed: '名额仍为您保留，未参加考试将记为缺考。',
+  invoice_not_owned:
+    '请对照发票核对。新开具的发票可能尚未更新，请过几天再试，或到办事网点咨询。',
+  plates_exhausted:
+    '他人未选中的号码会在一天内释放，请稍后再试，或到办事网点咨询。',
+  pattern_unmatched: '请多用几个 ? 再试，本次不计入换号次数。',
 };

@@ -13,6 +13,8 @@ export const reminderMessages: typeof en.reminderMessages = {
   recovery_requested:
     '有其他账号正在使用您的身份证号码申请认证，通过后本账号将被注销。如非本人操作，请立即联系办事网点。',
   vehicle_transferred: '{{plateNumber}} 的所有人已变更，该车已自动解绑。',
+  plate_hold_ended:
+    '因登记信息变更，您预选的号牌 {{plateNumber}} 已提前失效，请在新车选号中查看原因。',
 };
 
 export const reminders: typeof en.reminders = {

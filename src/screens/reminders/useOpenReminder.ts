@@ -23,6 +23,9 @@ export function useOpenReminder(): (reminder: Reminder) => void {
         if (details.notice === 'vehicle_transferred') {
           return navigation.navigate('Vehicles');
         }
+        if (details.notice === 'plate_hold_ended') {
+          return navigation.navigate('PlatePick');
+        }
         return details.notice === 'recovery_requested'
           ? navigation.navigate('Locations')
           : navigation.navigate('Tabs', {screen: 'Home'});

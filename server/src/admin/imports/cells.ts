@@ -5,9 +5,12 @@ import {
   dateTextSchema,
   idNumberSchema,
   MAX_NOTE_LENGTH,
+  PLATE_TYPE_NAMES_ZH,
+  PLATE_TYPES,
   regionCodeSchema,
   toHalfWidth,
   type IsoDate,
+  type PlateType,
 } from '@lutong/contract';
 
 type Cell<Value> = z.ZodType<Value, string>;
@@ -140,3 +143,13 @@ export function createChoiceCell<Value extends string>(
         rejectCell(context, `Use one of ${[...values].sort().join(', ')}`),
     );
 }
+
+// Spreadsheets drop the leading zero of 02.
+const plateTypeAliases = Object.fromEntries(
+  PLATE_TYPES.map(type => [
+    type,
+    [String(Number(type)), PLATE_TYPE_NAMES_ZH[type]],
+  ]),
+) as Record<PlateType, string[]>;
+
+export const plateTypeCell = createChoiceCell(plateTypeAliases);

@@ -1,9 +1,11 @@
 import {homeQuery} from '../../features/home/homeQuery';
 import type {Handlers} from '../handlerTypes';
 import {accountHandlers} from './account';
+import {examHandlers} from './exams';
 import {licenceHandlers} from './licence';
 import {officeHandlers} from './offices';
 import {photoHandlers} from './photos';
+import {plateHandlers} from './plates';
 import {regionHandlers} from './regions';
 import {reminderHandlers} from './reminders';
 import {vehicleHandlers} from './vehicles';
@@ -19,4 +21,6 @@ export const handlers: Handlers = {
   ...reminderHandlers,
   ...vehicleHandlers,
   ...violationHandlers,
+  ...examHandlers,
+  ...plateHandlers,
 };

@@ -3,6 +3,8 @@ import accounts from './001-accounts';
 import registry from './002-registry';
 import offices from './003-offices';
 import payments from './005-payments';
+import exams from './006-exams';
+import plates from './007-plates';
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS: [name: string, sql: string][] = [
@@ -10,6 +12,8 @@ const MIGRATIONS: [name: string, sql: string][] = [
   ['002-registry', registry],
   ['003-offices', offices],
   ['005-payments', payments],
+  ['006-exams', exams],
+  ['007-plates', plates],
 ];
 
 export const migrationSource: Knex.MigrationSource<[string, string]> = {

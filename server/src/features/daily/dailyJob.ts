@@ -1,5 +1,6 @@
 import {getOnlyRow, queryRows} from '../../db/sql';
 import type {Context} from '../common/context';
+import {expireCandidates} from '../plates/candidates';
 import {
   remindDeferredLicenceDates,
   remindUndeferredLicenceDates,
@@ -12,6 +13,7 @@ const DAILY_STEPS: Record<string, (context: Context) => Promise<number>> = {
   vehicleReminders: remindVehicleDates,
   licenceReminders: remindUndeferredLicenceDates,
   deferredLicenceReminders: remindDeferredLicenceDates,
+  expiredPlates: expireCandidates,
   deletedPhotos: deleteUnattachedPhotos,
   deletedExpiredRows: deleteExpiredRows,
 };

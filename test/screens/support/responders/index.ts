@@ -1,7 +1,9 @@
 import type {EndpointName, RequestInput, ResponseBody} from '@lutong/contract';
 import {accountResponders} from './account';
+import {examResponders} from './exams';
 import {linkingResponders} from './linking';
 import {officeResponders} from './offices';
+import {plateResponders} from './plates';
 import {reminderResponders} from './reminders';
 import {violationResponders} from './violations';
 
@@ -19,4 +21,6 @@ export const responders: Responders = {
   ...officeResponders,
   ...reminderResponders,
   ...violationResponders,
+  ...examResponders,
+  ...plateResponders,
 };

@@ -2,11 +2,8 @@ import {z} from 'zod';
 import {
   listMatchingPlateTypes,
   personNameSchema,
-  PLATE_TYPE_NAMES_ZH,
-  PLATE_TYPES,
   plateNumberSchema,
   vinSchema,
-  type PlateType,
   type VehicleStatus,
 } from '@lutong/contract';
 import {executeSql} from '../../../db/sql';
@@ -15,24 +12,18 @@ import {
   createIdentifierCell,
   dateCell,
   idNumberCell,
+  plateTypeCell,
   regionCell,
   textCell,
 } from '../cells';
 import {defineImportKind, type ImportContext} from '../importKind';
+import {reconcilePlatesWithVehicles} from '../reconcilePlates';
 import {upsertStaging} from '../upsertStaging';
-
-// Spreadsheets drop the leading zero of 02.
-const plateTypeAliases = Object.fromEntries(
-  PLATE_TYPES.map(type => [
-    type,
-    [String(Number(type)), PLATE_TYPE_NAMES_ZH[type]],
-  ]),
-) as Record<PlateType, string[]>;
 
 const rowSchema = z
   .object({
     plate_number: plateNumberSchema,
-    plate_type: createChoiceCell(plateTypeAliases),
+    plate_type: plateTypeCell,
     vin: createIdentifierCell(vinSchema),
     model: textCell,
     region: regionCell,
@@ -138,6 +129,7 @@ export const vehicleImport = defineImportKind({
       versionColumn: 'owned_since',
     });
     await endSellerLinks(context);
+    await reconcilePlatesWithVehicles(context);
     return counts;
   },
 });

@@ -1,0 +1,43 @@
+import type * as en from '../en';
+
+export const plates: typeof en.plates = {
+  title: '新车选号',
+  formTitle: '填写新车信息',
+  formHint: '请对照机动车销售统一发票填写，购买方须为本人。',
+  invoiceNumber: '发票号码',
+  vin: '车辆识别代号',
+  invoiceGuide: '请填写 8 位或 20 位的“发票号码”，而非 12 位的“发票代码”。',
+  showNumbers: '开始选号',
+  currentHolds: '已预选号牌',
+  earlierHolds: '选号记录',
+  chooseTitle: '选择号牌号码',
+  noCandidatesTitle: '这些号码已不再为您保留',
+  noCandidatesHint: '请返回后重新开始选号，仍未被占用的号码会再次提供给您。',
+  fewCandidates: '暂无更多可选号码',
+  refresh: '换一批',
+  refreshesLeft_one: '今日还可换 {{count}} 次',
+  refreshesLeft_other: '今日还可换 {{count}} 次',
+  pattern: '自编选号',
+  patternHint:
+    '请填写号牌后 {{count}} 位，用 ? 表示任意字符。查到号码时计为换号一次。',
+  searchPattern: '查询可选号码',
+  patternMatches_one: '已在上方列出 {{count}} 个匹配号码',
+  patternMatches_other: '已在上方列出 {{count}} 个匹配号码',
+  hold: '预选此号牌',
+  holdTitle: '预选 {{plate}}？',
+  holdMessage:
+    '该号牌将为此车保留 {{count}} 天，确认后不可更改，其余号码将被释放。',
+  holdAction: '确认预选',
+  heldTitle: '号牌预选成功',
+  heldHint: '请在保留期内办理注册登记，逾期号码将被释放。',
+  done: '完成',
+  heldUntil: '保留至 {{time}}',
+  vinLine: '车辆识别代号 {{vin}}',
+  states: {offered: '待选', held: '保留中', used: '已登记', expired: '已失效'},
+  expiredAt: '保留期已于 {{time}} 结束。',
+  endReasons: {
+    number_taken: '该号码已登记给其他机动车，您可以重新选号。',
+    vehicle_registered: '该车已使用其他号牌注册登记。',
+    invoice_changed: '该车的销售发票已变更。',
+  },
+};

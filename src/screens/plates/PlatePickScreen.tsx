@@ -1,0 +1,68 @@
+import type {ReactNode} from 'react';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {getCandidateState, invoiceLookupSchema} from '@lutong/contract';
+import {platesApi} from '../../api/plates';
+import {ResourceScreen, SubmitButton} from '../../components';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useResource} from '../../hooks/useResource';
+import {useServerTime} from '../../hooks/useServerTime';
+import {useSubmission} from '../../hooks/useSubmission';
+import type {ScreenProps} from '../../types/navigation';
+import {HoldSection} from './components/HoldCard';
+import {InvoiceFields} from './components/InvoiceFields';
+
+export function PlatePickScreen({
+  navigation,
+}: ScreenProps<'PlatePick'>): ReactNode {
+  const {t} = useTranslation();
+  const nowMs = useServerTime();
+  const resource = useResource(platesApi.listPlateHolds, {});
+  const lookup = useSubmission(platesApi.openPlatePick);
+  const form = useForm({
+    resolver: zodResolver(invoiceLookupSchema),
+    mode: 'onTouched',
+    defaultValues: {invoiceNumber: '', vin: ''},
+  });
+  useDiscardGuard(form.formState.isDirty);
+
+  const openPlatePick = form.handleSubmit(async body => {
+    const {data} = await lookup.submit({body});
+    if (data) {
+      form.reset(body);
+      navigation.navigate('PlateCandidates', {pickId: data.id});
+    }
+  });
+
+  return (
+    <ResourceScreen
+      resource={resource}
+      renderFooter={() => (
+        <SubmitButton
+          label={t('plates.showNumbers')}
+          gate={{needsVerification: true, feature: 'plate_pick'}}
+          submission={lookup}
+          onPress={openPlatePick}
+        />
+      )}>
+      {({items}) => (
+        <>
+          <HoldSection
+            title={t('plates.currentHolds')}
+            holds={items.filter(
+              hold => getCandidateState(hold, nowMs) === 'held',
+            )}
+          />
+          <InvoiceFields form={form} />
+          <HoldSection
+            title={t('plates.earlierHolds')}
+            holds={items.filter(
+              hold => getCandidateState(hold, nowMs) !== 'held',
+            )}
+          />
+        </>
+      )}
+    </ResourceScreen>
+  );
+}
