@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import {accountEndpoints} from './account/endpoints';
+import {applicationEndpoints} from './applications/endpoints';
 import {examEndpoints} from './exams/endpoints';
 import {homeEndpoints} from './home/endpoints';
 import {licenceEndpoints} from './licence/endpoints';
@@ -17,6 +18,7 @@ export const ENDPOINTS = {
   ...vehicleEndpoints,
   ...licenceEndpoints,
   ...reminderEndpoints,
+  ...applicationEndpoints,
   ...accountEndpoints,
   ...regionEndpoints,
   ...officeEndpoints,

@@ -94,6 +94,27 @@ export const REFUSALS = {
   plate_refresh_limit: [409, 'All 10 refreshes for today are used'],
   plate_already_held: [409, 'A plate is already held for this vehicle'],
   plate_not_offered: [409, 'This number is no longer on offer to you'],
+
+  application_open: [409, 'A request for this is already in progress'],
+  application_state_changed: [
+    409,
+    'This application has moved on, so that is no longer possible',
+  ],
+  attachment_missing: [
+    422,
+    'A photo is not uploaded. Retry, retake or remove it.',
+  ],
+  deferral_not_open: [
+    422,
+    'A deferral can be requested only from 90 days before the due date',
+  ],
+  deferral_not_required: [422, 'Your licence has no such due date to defer'],
+  deferral_no_date_left: [
+    422,
+    'Over 3 years overdue, so no date is left to defer to',
+  ],
+  licence_revoked: [422, 'This cannot be requested for a revoked licence'],
+  vehicle_scrapped: [422, 'This cannot be requested for a scrapped vehicle'],
 } as const;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -2,8 +2,11 @@ import moment from 'moment';
 import {
   BEIJING_OFFSET_MINUTES,
   countDaysUntil,
+  DAY_MS,
+  getBeijingDayStart,
   isRefusalCode,
   toInputErrorCode,
+  type Application,
   type IsoDate,
   type RefusalBody,
 } from '@lutong/contract';
@@ -27,6 +30,14 @@ export function formatLocalTime(instant: string | number): string {
   return moment(instant).format(i18n.t('formats.dateTime'));
 }
 
+/** When the Beijing day `date` ends on the phone's clock. Undefined in Beijing's zone. */
+export function formatLocalDeadline(date: IsoDate): string | undefined {
+  const lastInstant = getBeijingDayStart(date).getTime() + DAY_MS - 1;
+  return moment(lastInstant).utcOffset() === BEIJING_OFFSET_MINUTES
+    ? undefined
+    : i18n.t('deferrals.localDeadline', {time: formatLocalTime(lastInstant)});
+}
+
 export function formatDaysLeft(date: IsoDate, today: IsoDate): string {
   const dayCount = countDaysUntil(date, today);
   if (dayCount === 0) {
@@ -43,6 +54,13 @@ export function formatYuan(amount: number): string {
 
 export function formatPhoneNumber(phone: string): string {
   return phone.replace(/^(\d{3})(\d{4})/, '$1 $2 ');
+}
+
+export function formatRejectReason({
+  closureCause,
+  rejectReason,
+}: Pick<Application, 'closureCause' | 'rejectReason'>): string | null {
+  return closureCause ? i18n.t(`closureCauses.${closureCause}`) : rejectReason;
 }
 
 /** A code that this version does not know falls back to the server's message. */

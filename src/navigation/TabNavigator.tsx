@@ -5,6 +5,7 @@ import {
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
+import {ApplicationsScreen} from '../screens/applications/ApplicationsScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {RemindersScreen} from '../screens/reminders/RemindersScreen';
@@ -36,6 +37,7 @@ export function TabNavigator(): ReactNode {
         component={HomeScreen}
         options={{headerShown: false}}
       />
+      <Tab.Screen name="Applications" component={ApplicationsScreen} />
       <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -1,14 +1,19 @@
 import type {ComponentType} from 'react';
 import type {ParseKeys} from 'i18next';
+import {ApplicationDetailScreen} from '../screens/applications/ApplicationDetailScreen';
 import {CodeScreen} from '../screens/auth/CodeScreen';
 import {RegisterScreen} from '../screens/auth/RegisterScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {AbsencePlanScreen} from '../screens/deferrals/AbsencePlanScreen';
+import {DeferralRequestScreen} from '../screens/deferrals/DeferralRequestScreen';
+import {DeferralsScreen} from '../screens/deferrals/DeferralsScreen';
 import {ExamBookingScreen} from '../screens/exams/ExamBookingScreen';
 import {ExamsScreen} from '../screens/exams/ExamsScreen';
 import {LicenceScreen} from '../screens/licence/LicenceScreen';
 import {PlateCandidatesScreen} from '../screens/plates/PlateCandidatesScreen';
 import {PlatePickScreen} from '../screens/plates/PlatePickScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
+import {ReplacementScreen} from '../screens/replacement/ReplacementScreen';
 import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
 import {VehicleDetailScreen} from '../screens/vehicles/VehicleDetailScreen';
 import {VehiclesScreen} from '../screens/vehicles/VehiclesScreen';
@@ -55,6 +60,17 @@ export const SCREENS_BY_PHASE: Record<SessionPhase, ScreenTable> = {
       title: 'vehicles.detailTitle',
     },
     Licence: {component: LicenceScreen, title: 'licence.title'},
+    Deferrals: {component: DeferralsScreen, title: 'features.deferrals'},
+    AbsencePlan: {component: AbsencePlanScreen, title: 'absence.title'},
+    DeferralRequest: {
+      component: DeferralRequestScreen,
+      title: 'deferralRequest.title',
+    },
+    Replacement: {component: ReplacementScreen, title: 'replacement.title'},
+    ApplicationDetail: {
+      component: ApplicationDetailScreen,
+      title: 'applications.detailTitle',
+    },
     Violations: {component: ViolationsScreen, title: 'violations.title'},
     ViolationDetail: {
       component: ViolationDetailScreen,

@@ -2,6 +2,7 @@ import {combineSlices, isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
 import {sessionEnded} from '../api/actions';
 import {api} from '../api/api';
 import {clockSlice} from './clock';
+import {deferralDraftsSlice} from './deferralDrafts';
 import {preferencesSlice} from './preferences';
 import {runtimeSlice} from './runtime';
 import {savedResponsesSlice} from './savedResponses';
@@ -10,6 +11,7 @@ import {sessionSlice, sessionStarted} from './session';
 export const PERSISTED_SLICES = [
   sessionSlice,
   savedResponsesSlice,
+  deferralDraftsSlice,
   preferencesSlice,
   clockSlice,
 ] as const;

@@ -1,6 +1,12 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
-import type {Feature, IsoDate, PaymentPage} from '@lutong/contract';
+import type {
+  Feature,
+  IsoDate,
+  Obligation,
+  ReplacementApplication,
+  PaymentPage,
+} from '@lutong/contract';
 
 export type TabParams = {
   Home: undefined;
@@ -29,7 +35,10 @@ export type StackParams = {
   Licence: undefined;
 
   Deferrals: undefined;
-  Replacement: undefined;
+  AbsencePlan: {returnDate: IsoDate};
+  DeferralRequest: {obligation: Obligation};
+  Replacement: {rejected: ReplacementApplication} | undefined;
+  ApplicationDetail: {applicationId: string};
 
   Locations: OfficeErrand | undefined;
 

@@ -3,6 +3,12 @@ import moment from 'moment';
 /** A calendar date as `YYYY-MM-DD`. Such strings compare chronologically. */
 export type IsoDate = string;
 
+/** Includes both ends. */
+export interface DateRange {
+  earliest: IsoDate;
+  latest: IsoDate;
+}
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -34,6 +40,10 @@ export function addToDate(
 /** Zero on `date` itself, negative after it. */
 export function countDaysUntil(date: IsoDate, today: IsoDate): number {
   return (Date.parse(date) - Date.parse(today)) / DAY_MS;
+}
+
+export function isWithinRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.earliest && date <= range.latest;
 }
 
 export function formatBeijingTime(instant: Date | number | string): string {

@@ -10,6 +10,8 @@ export const MAX_PHOTO_EDGE_PIXELS = 2400;
 export const MAX_IDENTIFIER_LENGTH = 100;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_ATTACHMENT_COUNT = 5;
 export const PAGE_SIZE = 50;
 
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -54,6 +54,17 @@ export const INPUT_ERROR_MESSAGES = {
     'These 12 digits are the invoice code (发票代码). Enter the invoice number (发票号码) below it.',
   pattern_characters:
     'Use only letters, digits and ?, without the province and its letter',
+
+  choice_required: 'Choose one to continue',
+  note_required: 'Tell the reviewer what the reason is',
+  photo_required: 'Add at least one photo',
+  too_many_photos: 'At most 5 photos can be sent',
+  date_out_of_range:
+    'The date must be after the due date, at most 3 years later, and not in the past',
+  acknowledgement_required: 'Confirm that you understand the driving ban',
+  delivery_or_pickup: 'Give either a delivery address or a pickup office',
+  pickup_office_invalid:
+    'That office does not hand out this replacement. Choose another.',
 } as const;
 
 export type InputErrorCode = keyof typeof INPUT_ERROR_MESSAGES;

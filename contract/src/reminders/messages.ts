@@ -1,3 +1,4 @@
+import {APPLICATION_TERMS} from '../applications/terms';
 import type {ReminderContent} from './schemas';
 
 /** The English text. Each `{{name}}` stands for one of the reminder's details. */
@@ -10,6 +11,14 @@ export const REMINDER_MESSAGES = {
   new_violation: 'A new violation was recorded for {{plateNumber}}.',
   points_high:
     'Your licence has {{pointsUsed}} of 12 points. At 12 it is withheld.',
+  application_under_review:
+    '{{applicationKind}}: your request is under review.',
+  application_approved: '{{applicationKind}}: your request was approved.',
+  application_rejected:
+    '{{applicationKind}}: your request was rejected. Open it to see why.',
+  application_completed:
+    '{{applicationKind}}: your request is completed. Open it to see what that means.',
+  application_withdrawn: '{{applicationKind}}: you withdrew your request.',
   identity_verified:
     'Your identity is verified. You can now link vehicles and your licence.',
   identity_rejected:
@@ -25,13 +34,20 @@ export const REMINDER_MESSAGES = {
 export function getReminderMessageKey(
   content: ReminderContent,
 ): keyof typeof REMINDER_MESSAGES {
+  if (content.kind === 'application_update') {
+    return `application_${content.details.state}`;
+  }
   return content.kind === 'account_notice'
     ? content.details.notice
     : content.kind;
 }
 
 export function formatReminderMessage(content: ReminderContent): string {
-  const details: Record<string, unknown> = content.details;
+  const details: Record<string, unknown> = {...content.details};
+  if (content.kind === 'application_update') {
+    details.applicationKind =
+      APPLICATION_TERMS.en.kinds[content.details.applicationKind];
+  }
   return REMINDER_MESSAGES[getReminderMessageKey(content)].replace(
     /{{(\w+)}}/g,
     (_match, name: string) => String(details[name]),

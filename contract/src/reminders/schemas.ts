@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {APPLICATION_KINDS} from '../applications/kinds';
+import {APPLICATION_STATES} from '../applications/states';
 import {idSchema, isoDateSchema, timestampSchema} from '../common/schemas';
 
 /** The facts of a reminder, from which each language builds its text. */
@@ -18,6 +20,13 @@ export const reminderContentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('points_high'),
     details: z.object({pointsUsed: z.int()}),
+  }),
+  z.object({
+    kind: z.literal('application_update'),
+    details: z.object({
+      applicationKind: z.enum(APPLICATION_KINDS),
+      state: z.enum(APPLICATION_STATES).exclude(['submitted']),
+    }),
   }),
   z.object({
     kind: z.literal('account_notice'),

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import {MAX_JSON_BODY_BYTES} from '@lutong/contract';
 import type {Services} from '../features/common/context';
 import {Refusal, toRefusal} from '../features/common/refusal';
+import {applicationRouter} from './applicationPages';
 import {identityRouter} from './identityPages';
 import {selectLanguage} from './language';
 import {renderPage} from './render';
@@ -50,6 +51,7 @@ export function createDeskRouter(services: Services): Router {
     .use(requireStaff(services))
     .get('/', (_request, response) => response.redirect('/desk/identity'))
     .use('/identity', identityRouter)
+    .use('/applications', applicationRouter)
     .use(() => {
       throw new Refusal('not_found');
     })

@@ -17,6 +17,8 @@ const CODES_THAT_NEED_AN_OFFICE: string[] = [
   'vehicle_not_owned',
   'licence_not_owned',
   'registry_check_limit',
+  'deferral_no_date_left',
+  'licence_revoked',
   'driver_licence_invalid',
   'points_limit',
   'payment_mismatched',

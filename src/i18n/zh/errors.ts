@@ -48,6 +48,15 @@ export const inputErrors: typeof en.inputErrors = {
   invoice_length: '发票号码应为 8 位数字，数电发票为 20 位',
   invoice_code: '这是 12 位的发票代码，请填写其下方的发票号码',
   pattern_characters: '请只填写字母、数字和 ?，不含省份简称和发牌机关代号',
+
+  choice_required: '请选择一项',
+  note_required: '请向工作人员说明具体原因',
+  photo_required: '请至少添加一张照片',
+  too_many_photos: '最多可提交 5 张照片',
+  date_out_of_range: '日期须晚于到期日、不超过三年，且不能早于今天',
+  acknowledgement_required: '请确认已知晓延期期间不得驾驶',
+  delivery_or_pickup: '邮寄地址和自取网点请任选其一',
+  pickup_office_invalid: '该网点无法领取此牌证，请另选网点',
 };
 
 export const refusals: typeof en.refusals = {
@@ -110,6 +119,15 @@ export const refusals: typeof en.refusals = {
   plate_refresh_limit: '今日 10 次换号机会已用完',
   plate_already_held: '该机动车已有预选号牌',
   plate_not_offered: '该号码已不可选',
+
+  application_open: '已有同类申请正在办理',
+  application_state_changed: '申请状态已变更，无法进行此操作',
+  attachment_missing: '有照片尚未上传，请重试、重拍或删除',
+  deferral_not_open: '到期前 90 日起才可申请延期',
+  deferral_not_required: '您的驾驶证无需办理此项，不必延期',
+  deferral_no_date_left: '已逾期三年以上，没有可延期的日期',
+  licence_revoked: '驾驶证已被吊销，无法申请此业务',
+  vehicle_scrapped: '机动车已报废，无法申请此业务',
 };
 
 export const refusalHints: typeof en.refusalHints = {

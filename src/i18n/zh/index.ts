@@ -1,5 +1,7 @@
 export * from './account';
+export * from './applications';
 export * from './common';
+export * from './deferrals';
 export * from './errors';
 export * from './exams';
 export * from './home';

@@ -8,6 +8,12 @@ export const reminderMessages: typeof en.reminderMessages = {
   medical_due: '您最迟应于 {{dueDate}}提交身体条件证明。',
   new_violation: '{{plateNumber}} 有一条新的违法记录。',
   points_high: '您的驾驶证已累积记分 {{pointsUsed}} 分，记满 12 分将被扣留。',
+  application_under_review: '您的{{applicationKind}}申请已受理，正在审核。',
+  application_approved: '您的{{applicationKind}}申请已通过审核。',
+  application_rejected: '您的{{applicationKind}}申请未通过，请查看原因。',
+  application_completed:
+    '您的{{applicationKind}}申请已办结，请查看结果和注意事项。',
+  application_withdrawn: '您已撤回{{applicationKind}}申请。',
   identity_verified: '您已通过实名认证，现在可以绑定机动车和驾驶证。',
   identity_rejected: '您的实名认证未通过，请修改后重新提交。',
   recovery_requested:

@@ -19,6 +19,10 @@ export function useOpenReminder(): (reminder: Reminder) => void {
         return navigation.navigate('Licence');
       case 'new_violation':
         return navigation.navigate('ViolationDetail', {violationId: targetId});
+      case 'application_update':
+        return navigation.navigate('ApplicationDetail', {
+          applicationId: targetId,
+        });
       case 'account_notice':
         if (details.notice === 'vehicle_transferred') {
           return navigation.navigate('Vehicles');

@@ -1,6 +1,7 @@
 import {homeQuery} from '../../features/home/homeQuery';
 import type {Handlers} from '../handlerTypes';
 import {accountHandlers} from './account';
+import {applicationHandlers} from './applications';
 import {examHandlers} from './exams';
 import {licenceHandlers} from './licence';
 import {officeHandlers} from './offices';
@@ -14,6 +15,7 @@ import {violationHandlers} from './violations';
 export const handlers: Handlers = {
   getHome: homeQuery,
   ...accountHandlers,
+  ...applicationHandlers,
   ...licenceHandlers,
   ...officeHandlers,
   ...photoHandlers,

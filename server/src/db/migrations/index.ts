@@ -2,6 +2,7 @@ import type {Knex} from 'knex';
 import accounts from './001-accounts';
 import registry from './002-registry';
 import offices from './003-offices';
+import applications from './004-applications';
 import payments from './005-payments';
 import exams from './006-exams';
 import plates from './007-plates';
@@ -11,6 +12,7 @@ const MIGRATIONS: [name: string, sql: string][] = [
   ['001-accounts', accounts],
   ['002-registry', registry],
   ['003-offices', offices],
+  ['004-applications', applications],
   ['005-payments', payments],
   ['006-exams', exams],
   ['007-plates', plates],

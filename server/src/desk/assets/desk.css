@@ -150,6 +150,9 @@ dd {
   white-space: pre-line;
   overflow-wrap: anywhere;
 }
+dd.inline {
+  white-space: normal;
+}
 
 .photos {
   display: flex;
@@ -195,6 +198,39 @@ button {
   cursor: pointer;
 }
 
+.toolbar,
+.toolbar nav,
+.toolbar form {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.toolbar {
+  justify-content: space-between;
+  margin-bottom: 16px;
+}
+.toolbar a {
+  padding: 10px 16px;
+  border: 1px solid var(--border);
+  border-radius: 22px;
+  background: var(--card);
+  color: inherit;
+  text-decoration: none;
+}
+.toolbar a[aria-current='true'] {
+  background: var(--primary);
+  color: var(--on-primary);
+}
+.toolbar label {
+  margin: 0;
+}
+.toolbar input {
+  width: 140px;
+  margin: 0;
+  padding: 10px 12px;
+}
+
 .notice {
   margin: 0 0 16px;
   padding: 12px 16px;
@@ -207,6 +243,9 @@ button {
   border-radius: 12px;
   font-size: 13px;
   font-weight: 600;
+}
+.neutral {
+  background: var(--border);
 }
 .success {
   background: var(--success-tint);

@@ -23,6 +23,7 @@ export const en = {
   errors: {
     403: 'This form has expired. Go back, reload the page and try again.',
     404: 'This case is not available. It may have been decided or changed, or it belongs to another region.',
+    409: 'This case changed before your action arrived, so nothing was recorded. Go back and reload the page.',
     429: 'Too many tries. Wait 15 minutes and try again.',
     500: 'Something went wrong on our side. Try again.',
     503: 'Service busy, try again',
@@ -54,6 +55,7 @@ export const zh: typeof en = {
   errors: {
     403: '表单已失效，请返回并刷新页面后重试。',
     404: '无法查看该事项。它可能已办结、已变更，或不属于您的辖区。',
+    409: '该事项的状态已变更，本次操作未生效。请返回并刷新页面。',
     429: '尝试次数过多，请 15 分钟后再试。',
     500: '系统出错，请重试。',
     503: '服务繁忙，请重试',

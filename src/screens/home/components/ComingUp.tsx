@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,6 +11,7 @@ import {
 import {
   Button,
   DEADLINE_ICONS,
+  DeferralLink,
   DueChip,
   ListGroup,
   ListRow,
@@ -67,10 +68,15 @@ export function ComingUp({home}: {home: Home}): ReactNode {
         {deadlines
           .slice(0, isExpanded ? undefined : foldedCount)
           .map(deadline => (
-            <DeadlineRow
-              key={`${deadline.kind}:${deadline.vehicle?.id}`}
-              deadline={deadline}
-            />
+            <Fragment key={`${deadline.kind}:${deadline.vehicle?.id}`}>
+              <DeadlineRow deadline={deadline} />
+              {home.licence && !deadline.vehicle && (
+                <DeferralLink
+                  licence={home.licence}
+                  obligation={deadline.kind}
+                />
+              )}
+            </Fragment>
           ))}
         {deadlines.length > foldedCount && (
           <Button

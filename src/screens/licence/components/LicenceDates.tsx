@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   findDeferral,
@@ -9,6 +9,7 @@ import {
 } from '@lutong/contract';
 import {
   DEADLINE_ICONS,
+  DeferralLink,
   DueChip,
   ListGroup,
   ListRow,
@@ -57,11 +58,10 @@ export function LicenceDates({licence}: {licence: Licence}): ReactNode {
     <Section title={t('licence.dueDates')}>
       <ListGroup>
         {OBLIGATIONS.map(obligation => (
-          <ObligationRow
-            key={obligation}
-            licence={licence}
-            obligation={obligation}
-          />
+          <Fragment key={obligation}>
+            <ObligationRow licence={licence} obligation={obligation} />
+            <DeferralLink licence={licence} obligation={obligation} />
+          </Fragment>
         ))}
       </ListGroup>
     </Section>

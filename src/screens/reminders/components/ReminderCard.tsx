@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {
   formatPlateNumber,
@@ -25,12 +26,19 @@ const KIND_ICONS: Record<Reminder['kind'], IconName> = {
   medical_due: DEADLINE_ICONS.medical,
   new_violation: 'cctv',
   points_high: 'alert-outline',
+  application_update: 'file-document-outline',
   account_notice: 'shield-account-outline',
 };
 
-function formatDetails({details}: Reminder): Record<string, unknown> {
+function formatDetails(
+  {details}: Reminder,
+  t: TFunction,
+): Record<string, unknown> {
   return {
     ...details,
+    applicationKind:
+      'applicationKind' in details &&
+      t(`applicationKinds.${details.applicationKind}`),
     dueDate: 'dueDate' in details && formatDate(details.dueDate),
     plateNumber:
       'plateNumber' in details && formatPlateNumber(details.plateNumber ?? ''),
@@ -55,7 +63,7 @@ export function ReminderCard({
         <Column gap="xs" isFlexible>
           <AppText color={reminder.read ? 'muted' : 'text'}>
             {t(`reminderMessages.${getReminderMessageKey(reminder)}`, {
-              replace: formatDetails(reminder),
+              replace: formatDetails(reminder, t),
             })}
           </AppText>
           <Row isSpread gap="xs">

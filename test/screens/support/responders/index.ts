@@ -1,5 +1,6 @@
 import type {EndpointName, RequestInput, ResponseBody} from '@lutong/contract';
 import {accountResponders} from './account';
+import {applicationResponders} from './applications';
 import {examResponders} from './exams';
 import {linkingResponders} from './linking';
 import {officeResponders} from './offices';
@@ -17,6 +18,7 @@ export type Responders = {
 /** Each reads or writes `records`. None applies a business rule. */
 export const responders: Responders = {
   ...accountResponders,
+  ...applicationResponders,
   ...linkingResponders,
   ...officeResponders,
   ...reminderResponders,

@@ -5,6 +5,7 @@ import {
   personNameSchema,
   type LicenceStatus,
 } from '@lutong/contract';
+import {closeObsoleteApplications} from '../../../features/applications/closure';
 import {notifyHighPoints} from '../../../features/licence/points';
 import {
   createChoiceCell,
@@ -102,6 +103,7 @@ export const licenceImport = defineImportKind({
       versionColumn: 'as_of',
     });
     await notifyHighPoints(context, context.db('staging').select('person_id'));
+    await closeObsoleteApplications(context, 'licence');
     return counts;
   },
 });

@@ -7,6 +7,7 @@ import {
   type VehicleStatus,
 } from '@lutong/contract';
 import {executeSql} from '../../../db/sql';
+import {closeObsoleteApplications} from '../../../features/applications/closure';
 import {
   createChoiceCell,
   createIdentifierCell,
@@ -130,6 +131,7 @@ export const vehicleImport = defineImportKind({
     });
     await endSellerLinks(context);
     await reconcilePlatesWithVehicles(context);
+    await closeObsoleteApplications(context, 'vehicle');
     return counts;
   },
 });
