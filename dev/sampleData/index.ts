@@ -10,6 +10,7 @@ import {loadExamSchedule} from './examSchedule';
 import {LINKING_PEOPLE} from './linkingPeople';
 import {PLATE_PEOPLE} from './platePeople';
 import {loadPlateSeries} from './plateSeries';
+import {loadOffices} from './offices';
 import {loadRegions} from './regions';
 import type {SamplePerson} from './samplePerson';
 import {VIOLATION_PEOPLE} from './violationPeople';
@@ -52,6 +53,7 @@ export async function loadSampleData(context: Context): Promise<void> {
       PROVINCES.map(({code}) => code),
     );
     await loadRegions(transaction);
+    await loadOffices(transaction);
     await loadExamSchedule(transaction);
     await loadPlateSeries(transaction);
     for (const person of SAMPLE_PEOPLE) {

@@ -12,6 +12,8 @@ import {ExamsScreen} from '../screens/exams/ExamsScreen';
 import {LicenceScreen} from '../screens/licence/LicenceScreen';
 import {PlateCandidatesScreen} from '../screens/plates/PlateCandidatesScreen';
 import {PlatePickScreen} from '../screens/plates/PlatePickScreen';
+import {LocationsScreen} from '../screens/offices/LocationsScreen';
+import {OfficeScreen} from '../screens/offices/OfficeScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {ReplacementScreen} from '../screens/replacement/ReplacementScreen';
 import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
@@ -35,6 +37,8 @@ type ScreenTable = {
 };
 
 const PUBLIC_SCREENS: ScreenTable = {
+  Locations: {component: LocationsScreen, title: 'offices.title'},
+  Office: {component: OfficeScreen, title: 'offices.detail.title'},
   Privacy: {component: PrivacyScreen, title: 'privacy.title'},
 };
 

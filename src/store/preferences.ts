@@ -1,10 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language} from '../i18n';
+import type {MapAppId, TravelMode} from '../types/mapApps';
 
 /** Settings of the phone rather than the user, so they outlive a sign-out. */
 export interface Preferences {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';
+  mapApp?: MapAppId;
+  travelMode?: TravelMode;
 }
 
 const initialState: Preferences = {language: 'system', theme: 'system'};

@@ -5,12 +5,14 @@ import {clockSlice} from './clock';
 import {deferralDraftsSlice} from './deferralDrafts';
 import {preferencesSlice} from './preferences';
 import {runtimeSlice} from './runtime';
+import {savedOfficesSlice} from './savedOffices';
 import {savedResponsesSlice} from './savedResponses';
 import {sessionSlice, sessionStarted} from './session';
 
 export const PERSISTED_SLICES = [
   sessionSlice,
   savedResponsesSlice,
+  savedOfficesSlice,
   deferralDraftsSlice,
   preferencesSlice,
   clockSlice,

@@ -5,11 +5,14 @@ import {
 } from '@reduxjs/toolkit';
 import {getCacheKey} from '../api/api';
 import type {ApiError} from '../api/baseQuery';
+import {officesApi} from '../api/offices';
 
 // Android may fail to read back a stored value above 2 MB, and a Chinese
 // character takes three bytes.
 const MAX_TOTAL_LENGTH = 600_000;
 const MAX_PAGED_LENGTH = 150_000;
+// Its request holds the user's position. `savedOffices` keeps the result instead.
+const OFFICE_LIST_QUERY = officesApi.listLocationPages.name;
 
 export interface SavedResponse {
   data: unknown;
@@ -23,7 +26,10 @@ type SavedResponses = Record<string, SavedResponse>;
 type QueryAction<Payload> = PayloadAction<
   Payload,
   string,
-  {arg: {queryCacheKey: string}; fulfilledTimeStamp: number}
+  {
+    arg: {endpointName: string; queryCacheKey: string};
+    fulfilledTimeStamp: number;
+  }
 >;
 
 type QueryPayload = {pages?: unknown[]; dataUri?: string} | null;
@@ -76,7 +82,7 @@ export const savedResponsesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addMatcher(isQueryFulfilled, (state, {payload, meta}) => {
-        if (payload?.dataUri) {
+        if (payload?.dataUri || meta.arg.endpointName === OFFICE_LIST_QUERY) {
           return;
         }
         const data = payload?.pages

@@ -3,6 +3,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 import type {
   Feature,
   IsoDate,
+  LocationDetail,
   Obligation,
   ReplacementApplication,
   PaymentPage,
@@ -20,6 +21,11 @@ export interface OfficeErrand {
   business?: Feature;
   region?: string;
   dueDate?: IsoDate;
+}
+
+export interface OfficeDistance {
+  meters: number;
+  isApproximate: boolean;
 }
 
 export type StackParams = {
@@ -41,6 +47,13 @@ export type StackParams = {
   ApplicationDetail: {applicationId: string};
 
   Locations: OfficeErrand | undefined;
+  Office: {
+    officeId: string;
+    dueDate?: IsoDate;
+    distance?: OfficeDistance;
+    /** The list's copy of the office. */
+    listed?: {data: LocationDetail; updatedAt: number};
+  };
 
   Violations: undefined;
   ViolationDetail: {violationId: string};

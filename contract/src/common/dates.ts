@@ -37,6 +37,13 @@ export function addToDate(
   return moment.utc(date).add(amount, unit).format(ISO_DATE_FORMAT);
 }
 
+/** `dayCount` consecutive dates, `firstDate` included. */
+export function listDatesFrom(firstDate: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({length: dayCount}, (_value, index) =>
+    addToDate(firstDate, index, 'days'),
+  );
+}
+
 /** Zero on `date` itself, negative after it. */
 export function countDaysUntil(date: IsoDate, today: IsoDate): number {
   return (Date.parse(date) - Date.parse(today)) / DAY_MS;

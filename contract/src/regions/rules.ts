@@ -18,6 +18,11 @@ export function isWithinRegion(region: string, parent: string): boolean {
   return region === parent || getProvinceCode(region) === parent;
 }
 
+/** A code that is not among `cities` falls under its province. */
+export function resolveRegion(code: string, cities: Region[]): string {
+  return cities.some(city => city.code === code) ? code : getProvinceCode(code);
+}
+
 /** A code that is not among `cities` takes its province's name. */
 export function getRegionName(
   code: string,

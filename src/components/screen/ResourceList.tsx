@@ -13,6 +13,7 @@ import {ScreenFooter, useBottomInset} from './Screen';
 
 // The default would keep new items hidden above the top of the list.
 const SCROLL_ANCHORING = {disabled: true};
+const VIEWABILITY = {itemVisiblePercentThreshold: 50};
 
 interface ResourceListProps<Item> {
   resource: PagedResource<Item>;
@@ -22,6 +23,7 @@ interface ResourceListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   listRef?: Ref<FlashListRef<Item>>;
+  onVisibleItemsChange?(items: Item[]): void;
 }
 
 /** A whole screen of virtualised, paged rows, with loading, error and offline states. */
@@ -32,6 +34,7 @@ export function ResourceList<Item extends {id: string}>({
   header,
   footer,
   listRef,
+  onVisibleItemsChange,
 }: ResourceListProps<Item>): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
@@ -68,6 +71,12 @@ export function ResourceList<Item extends {id: string}>({
         }
         ListFooterComponent={resource.hasNextPage ? loadMoreButton : null}
         onEndReached={resource.loadNextPage}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={
+          onVisibleItemsChange &&
+          (({viewableItems}) =>
+            onVisibleItemsChange(viewableItems.map(token => token.item)))
+        }
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, {paddingBottom}]}

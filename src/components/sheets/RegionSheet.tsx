@@ -10,6 +10,8 @@ import {Sheet, type SheetProps} from './Sheet';
 interface RegionSheetProps extends Omit<SheetProps, 'children'> {
   value: string | undefined;
   onSelect(region: string): void;
+  /** Adds the choice of no particular region, for a filter. */
+  onSelectAll?(): void;
 }
 
 /** Picks a province, then the province itself or one of its imported cities. */
@@ -17,6 +19,7 @@ export function RegionSheet({
   title,
   value = '',
   onSelect,
+  onSelectAll,
   onClose,
 }: RegionSheetProps): ReactNode {
   const {t} = useTranslation();
@@ -40,6 +43,16 @@ export function RegionSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Row role="radiogroup" aria-label={title} gap="sm" isWrapping>
+        {onSelectAll && !province && (
+          <ChoiceChip
+            label={t('common.allRegions')}
+            isSelected={value === ''}
+            onPress={() => {
+              onClose();
+              onSelectAll();
+            }}
+          />
+        )}
         {codes.map(code => (
           <ChoiceChip
             key={code}

@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Open Settings',
   findOffice: 'Find an office',
+  allRegions: 'All regions',
   wholeProvince: '{{province}}, province-wide',
   otherProvince: 'Choose another province',
   step: 'Step {{current}} of {{total}}',

@@ -12,6 +12,7 @@ export const common: typeof en.common = {
   loading: '加载中',
   openSettings: '前往设置',
   findOffice: '查找办事网点',
+  allRegions: '全部地区',
   wholeProvince: '{{province}}（不限城市）',
   otherProvince: '选择其他省份',
   step: '第 {{current}} 步，共 {{total}} 步',

@@ -6,6 +6,7 @@ export * from './errors';
 export * from './exams';
 export * from './home';
 export * from './licence';
+export * from './offices';
 export * from './photos';
 export * from './plates';
 export * from './reminders';
