@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {QINGHAI, SHANGHAI} from '../../dev/sampleData/regions';
 import {
   buildPerson,
+  createLinkedVehicle,
   createUser,
   importLicence,
   importVehicle,
@@ -112,6 +113,14 @@ describe('reading', () => {
     expect(await listReminders(driver, 'new_violation')).toMatchObject([
       {target_id: driver.violation.id},
     ]);
+  });
+
+  test('a violation corrected to another vehicle reminds its owner', async () => {
+    const driver = await createDriver(server);
+    const owner = await createUser(server);
+    const {row} = await createLinkedVehicle(owner);
+    await driver.reimportViolation({vin: row.vin});
+    expect(await listReminders(owner, 'new_violation')).toHaveLength(1);
   });
 });
 

@@ -28,7 +28,8 @@ export const violations = {
   handledWarning: 'Handled, no fine',
   evidence: 'Evidence photos',
   evidencePhoto: 'Evidence photo {{number}}',
-  noEvidence: 'No photos have been supplied. An office can show them to you.',
+  noEvidence: 'No photos have been supplied',
+  noEvidenceHint: 'You can ask to see them at an office.',
 
   handle: 'Handle',
   handleTitle: 'Handle violation',

@@ -30,7 +30,8 @@ export const violations: typeof en.violations = {
   handledWarning: '已处理无需缴款',
   evidence: '违法图片',
   evidencePhoto: '违法图片 {{number}}',
-  noEvidence: '暂无图片，您可以到办事网点查看。',
+  noEvidence: '暂无图片',
+  noEvidenceHint: '您可以到办事网点申请查看。',
 
   handle: '处理',
   handleTitle: '确认处理',

@@ -40,7 +40,7 @@ export function ViolationDetailScreen({
         <>
           <ViolationHero violation={violation} />
           <ViolationFacts violation={violation} />
-          <EvidencePhotos photoIds={violation.evidencePhotos} />
+          <EvidencePhotos violation={violation} />
         </>
       )}
     </ResourceScreen>

@@ -69,7 +69,9 @@ async function reconcileStaging({db, now}: ImportContext): Promise<void> {
     {now},
   );
   await db.raw(`
-    update staging set is_announced = false,
+    update staging set
+      is_announced = stored.vehicle_id <> staging.vehicle_id
+        and greatest(staging.state, stored.state) = 'unhandled',
       state = greatest(staging.state, stored.state),
       points = case when stored.handled_at is null then staging.points else stored.points end,
       plate_number = case when stored.vehicle_id = staging.vehicle_id or stored.handled_at is not null
