@@ -6,6 +6,7 @@ import {createContext} from '../server/src/features/common/context';
 import {startHttpServer, waitForShutdownSignal} from '../server/src/httpServer';
 import {createLogger} from '../server/src/logger';
 import {exitWithError} from '../server/src/operatorError';
+import {startScheduler} from '../server/src/scheduler';
 import {getDatabaseUrl, openDevServices} from './database';
 import {createDevBackend} from './devBackend';
 import {REVIEWER_LOGIN} from './reviewerLogin';
@@ -38,16 +39,17 @@ async function runDevServer(): Promise<void> {
     HOST,
   );
   const origin = `http://${HOST}:${server.port}`;
-  app.use(
-    createDevBackend(
-      {
-        ...batchServices,
-        db: requestPool,
-        logger: createLogger(),
-      },
-      origin,
-    ).router,
+  const logger = createLogger();
+  const {router, paymentGateway} = createDevBackend(
+    {...batchServices, db: requestPool, logger},
+    origin,
   );
+  app.use(router);
+  const stopScheduler = startScheduler({
+    ...batchServices,
+    logger,
+    paymentGateway,
+  });
 
   const {createServer} = await import('vite');
   const vite = await createServer({
@@ -58,6 +60,7 @@ async function runDevServer(): Promise<void> {
   printAddresses(origin);
 
   await waitForShutdownSignal();
+  stopScheduler();
   await vite.close();
   await server.close();
   await Promise.all([requestPool.destroy(), batchServices.db.destroy()]);

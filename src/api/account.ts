@@ -7,6 +7,7 @@ export const accountApi = api.injectEndpoints({
     registerAccount: defineMutation(build, 'registerAccount'),
     uploadFacePhoto: defineMutation(build, 'uploadFacePhoto'),
 
+    deleteAccount: defineMutation(build, 'deleteAccount'),
     updateAccount: defineMutation(build, 'updateAccount', ['Account']),
   }),
 }).endpoints;

@@ -14,6 +14,7 @@ import {PlateCandidatesScreen} from '../screens/plates/PlateCandidatesScreen';
 import {PlatePickScreen} from '../screens/plates/PlatePickScreen';
 import {LocationsScreen} from '../screens/offices/LocationsScreen';
 import {OfficeScreen} from '../screens/offices/OfficeScreen';
+import {DeleteAccountScreen} from '../screens/profile/DeleteAccountScreen';
 import {PrivacyScreen} from '../screens/profile/PrivacyScreen';
 import {ReplacementScreen} from '../screens/replacement/ReplacementScreen';
 import {AddVehicleScreen} from '../screens/vehicles/AddVehicleScreen';
@@ -57,6 +58,7 @@ export const SCREENS_BY_PHASE: Record<SessionPhase, ScreenTable> = {
   registering: REGISTRATION_SCREENS,
   signedIn: {
     Tabs: {component: TabNavigator},
+    DeleteAccount: {component: DeleteAccountScreen, title: 'deletion.title'},
     Vehicles: {component: VehiclesScreen, title: 'vehicles.title'},
     AddVehicle: {component: AddVehicleScreen, title: 'vehicles.add'},
     VehicleDetail: {

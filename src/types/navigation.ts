@@ -33,6 +33,7 @@ export type StackParams = {
   Code: {phone: string; resendAt: string};
   Register: undefined;
   Privacy: undefined;
+  DeleteAccount: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   Vehicles: undefined;

@@ -4,6 +4,7 @@ import {
   createLinkedVehicle,
   createUser,
   importVehicle,
+  importViolation,
 } from '../support/factories';
 import {auditDeskPage} from './support/audit';
 import {expect, test} from './support/fixtures';
@@ -174,4 +175,23 @@ test('a reviewer signs out of the desk', async ({desk}) => {
   await desk.getByRole('button', {name: 'Sign out'}).click();
   await expect(desk.getByLabel('Password')).toBeVisible();
   await auditDeskPage(desk, 'desk-sign-in');
+});
+
+test('deleting the account previews what is owed, then wipes the phone', async ({
+  server,
+  phone,
+}) => {
+  const user = await createUser(server);
+  await importViolation(server, await createLinkedVehicle(user));
+  await phone.signIn(user);
+  await phone.openTab('Profile');
+  await phone.pressButton('Delete account');
+  await expect(phone.getText('¥200')).toBeVisible();
+  await phone.auditScreen('delete-account');
+  await phone.pressButton('Delete my account');
+  await phone.confirmDialog('Delete');
+
+  await expect(phone.getField('Mobile number')).toBeVisible();
+  await expect.poll(() => readPhoneStorage(phone)).not.toContain(user.phone);
+  expect(await server.db('accounts')).toEqual([]);
 });

@@ -64,4 +64,11 @@ export const accountEndpoints = {
     businessWrite: true,
     response: userSchema,
   },
+  deleteAccount: {
+    method: 'delete',
+    path: '/account',
+    summary: 'Delete the account; official records stay',
+    access: 'account',
+    response: emptySchema,
+  },
 } as const satisfies EndpointTable;

@@ -16,8 +16,8 @@ export function listRelevantRegions(
     licence: licenceRegions,
     violations: home.violations.regions,
     exams: licenceRegions,
-    plate_pick: [],
-    plate_custom: [],
+    plate_pick: home.invoiceRegions,
+    plate_custom: home.invoiceRegions,
     replacements: [...vehicleRegions, ...licenceRegions],
     deferrals: licenceRegions,
   };

@@ -11,8 +11,18 @@ export const homeSchema = z.object({
   violations: z.object({
     unhandledCount: z.int(),
     unpaidCount: z.int(),
+    totalFine: z.int().describe('In yuan, handled or not'),
     regions: z.array(regionCodeSchema),
   }),
+  openBusiness: z.object({
+    deferralCount: z.int(),
+    replacementCount: z.int(),
+    examCount: z.int(),
+    plateCount: z.int(),
+  }),
+  invoiceRegions: z
+    .array(regionCodeSchema)
+    .describe("Where the user's unregistered vehicles can pick a plate"),
   unreadCount: z.int(),
   regionFeatures: z
     .array(regionFeatureSchema)

@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {createContext, type CoreServices} from '../features/common/context';
 import {runDailyJob} from '../features/daily/dailyJob';
+import {createExportCommand} from './exportCommand';
 import {createImportCommand} from './importCommand';
 import {createRegionCommand} from './regionCommand';
 import {createStaffCommand} from './staffCommand';
@@ -41,6 +42,7 @@ export function createAdminProgram(
     .description("Lutong's operator commands")
     .addCommand(migrateCommand)
     .addCommand(createImportCommand(runTask))
+    .addCommand(createExportCommand(runTask))
     .addCommand(createRegionCommand(runTask))
     .addCommand(createStaffCommand(runTask))
     .addCommand(dailyCommand);

@@ -88,3 +88,28 @@ export const privacy = {
     text: 'You can delete your account in Profile. That erases your profile, phone number and face photo. Official records, such as violations and applications, stay with the authority.',
   },
 };
+
+export const deletion = {
+  title: 'Delete account',
+  erasedTitle: 'What is erased',
+  erased:
+    'Your profile, phone number, face photo, reminders and drafts. Your vehicles and licence are unlinked.',
+  keptTitle: 'What the authority keeps',
+  kept: 'All official records. Nothing is cancelled: fines are still owed, and requests, bookings and deadlines still stand.',
+  openTitle: 'Stays open or owed',
+  nothingOpen: 'Nothing is open on this account',
+  open: {
+    unhandled: 'Unhandled violations',
+    fines: 'Unpaid fines',
+    applications: 'Open applications',
+    deferrals: 'Deferrals, with their driving ban',
+    exams: 'Booked exams',
+    plates: 'Held plate numbers',
+  },
+  submit: 'Delete my account',
+  confirmTitle: 'Delete your account?',
+  confirmMessage:
+    'This cannot be undone. To use Lutong again, you must register and pass a new identity check.',
+  confirm: 'Delete',
+  done: 'Your account is deleted',
+};

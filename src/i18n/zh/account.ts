@@ -87,3 +87,28 @@ export const privacy: typeof en.privacy = {
     text: '您可以在“我的”中注销账号，个人资料、手机号码和人脸照片将被删除。违法记录、业务申请等档案仍由交管部门保存。',
   },
 };
+
+export const deletion: typeof en.deletion = {
+  title: '注销账号',
+  erasedTitle: '将被删除的内容',
+  erased:
+    '您的个人资料、手机号码、人脸照片、提醒和草稿。已绑定的机动车和驾驶证将全部解绑。',
+  keptTitle: '交管部门继续保存的内容',
+  kept: '全部业务档案。任何业务都不会因此取消：罚款仍需缴纳，申请、预约和各项期限继续有效。',
+  openTitle: '尚未办结的事项',
+  nothingOpen: '本账号没有未办结的事项',
+  open: {
+    unhandled: '未处理的违法记录',
+    fines: '未缴纳的罚款',
+    applications: '办理中的申请',
+    deferrals: '生效中的延期（不得驾驶）',
+    exams: '已预约的考试',
+    plates: '保留中的号牌',
+  },
+  submit: '注销我的账号',
+  confirmTitle: '确定注销账号？',
+  confirmMessage:
+    '注销后无法恢复。如需再次使用路通，须重新注册并通过实名认证。',
+  confirm: '注销',
+  done: '账号已注销',
+};

@@ -1,7 +1,9 @@
 import type {TFunction} from 'i18next';
 import {
+  getDeferralEligibility,
   getLicenceStatus,
   getRegionName,
+  OBLIGATIONS,
   type Feature,
   type Home,
   type IsoDate,
@@ -53,16 +55,33 @@ function formatViolationsFact({home: {violations}, t}: FactInput): string {
     : t('home.facts.noViolations');
 }
 
+function formatDeferralsFact({
+  home: {licence, openBusiness},
+  today,
+  t,
+}: FactInput): string {
+  const eligibleCount = OBLIGATIONS.filter(
+    obligation =>
+      licence &&
+      getDeferralEligibility(licence, obligation, today).status === 'eligible',
+  ).length;
+  if (openBusiness.deferralCount > 0) {
+    return t('home.facts.requests', {count: openBusiness.deferralCount});
+  }
+  if (licence?.deferrals.length) {
+    return t('home.facts.deferralsInForce', {count: licence.deferrals.length});
+  }
+  return t('home.facts.deferrable', {count: eligibleCount});
+}
+
 export const TILES: Tile[] = [
   {
     route: 'Vehicles',
     feature: 'vehicles',
     icon: 'car-outline',
     tone: 'accent',
-    formatFact: ({home: {vehicles}, t}) =>
-      vehicles.length > 0
-        ? t('home.facts.vehicles', {count: vehicles.length})
-        : t('home.facts.noVehicles'),
+    formatFact: ({home, t}) =>
+      t('home.facts.vehicles', {count: home.vehicles.length}),
   },
   {
     route: 'Licence',
@@ -83,7 +102,7 @@ export const TILES: Tile[] = [
     feature: 'deferrals',
     icon: 'calendar-clock-outline',
     tone: 'warning',
-    formatFact: ({t}) => t('home.facts.deferrals'),
+    formatFact: formatDeferralsFact,
   },
   {
     route: 'Locations',
@@ -100,20 +119,23 @@ export const TILES: Tile[] = [
     feature: 'exams',
     icon: 'school-outline',
     tone: 'accent',
-    formatFact: ({t}) => t('home.facts.exams'),
+    formatFact: ({home, t}) =>
+      t('home.facts.exams', {count: home.openBusiness.examCount}),
   },
   {
     route: 'PlatePick',
     feature: 'plate_pick',
     icon: 'card-text-outline',
     tone: 'accent',
-    formatFact: ({t}) => t('home.facts.platePick'),
+    formatFact: ({home, t}) =>
+      t('home.facts.plates', {count: home.openBusiness.plateCount}),
   },
   {
     route: 'Replacement',
     feature: 'replacements',
     icon: 'file-replace-outline',
     tone: 'warning',
-    formatFact: ({t}) => t('home.facts.replacements'),
+    formatFact: ({home, t}) =>
+      t('home.facts.requests', {count: home.openBusiness.replacementCount}),
   },
 ];

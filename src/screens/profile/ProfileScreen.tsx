@@ -55,6 +55,12 @@ export function ProfileScreen(): ReactNode {
             value={user.idNumberMasked}
           />
           <HomeRegionRow homeRegion={user.homeRegion} />
+          <ListRow
+            icon="account-remove-outline"
+            tone="danger"
+            label={t('deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListGroup>
       </Section>
       <PreferenceSettings />

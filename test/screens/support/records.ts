@@ -47,7 +47,14 @@ export const HOME: Home = {
   user: USER,
   vehicles: [],
   licence: null,
-  violations: {unhandledCount: 0, unpaidCount: 0, regions: []},
+  violations: {unhandledCount: 0, unpaidCount: 0, totalFine: 0, regions: []},
+  openBusiness: {
+    deferralCount: 0,
+    replacementCount: 0,
+    examCount: 0,
+    plateCount: 0,
+  },
+  invoiceRegions: [],
   unreadCount: 0,
   regionFeatures: [],
 };

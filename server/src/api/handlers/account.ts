@@ -1,9 +1,11 @@
 import {submitFacePhoto} from '../../features/accounts/claims';
+import {closeAccount} from '../../features/accounts/closeAccount';
 import {changeHomeRegion, userQuery} from '../../features/accounts/profile';
 import {registerAccount} from '../../features/accounts/registration';
 import {endSession} from '../../features/auth/sessions';
 import {signInWithCode} from '../../features/auth/signIn';
 import {sendSignInCode} from '../../features/auth/signInCodes';
+import {runInTransaction} from '../../features/common/transaction';
 import type {Handlers} from '../handlerTypes';
 
 export const accountHandlers = {
@@ -16,4 +18,8 @@ export const accountHandlers = {
   getAccount: userQuery,
   updateAccount: (context, {body}) =>
     changeHomeRegion(context, body.homeRegion),
+  deleteAccount: context =>
+    runInTransaction(context, transaction =>
+      closeAccount(transaction, context.account.id),
+    ),
 } satisfies Partial<Handlers>;

@@ -13,6 +13,7 @@ create table invoices (
   refresh_date date,
   refresh_count integer not null default 0
 );
+create index on invoices (buyer_person_id);
 
 create table plate_series (
   id integer generated always as identity primary key,

@@ -80,10 +80,10 @@ export async function authenticateSession(
       `select session.phone, session.last_used_at, session.account_id,
          account.person_id, account.home_region, account.verification,
          (${embedded.sql}) as embedded_json
-       from sessions session
+       from (select cast(? as timestamptz) as now) request, sessions session
        left join accounts account on account.id = session.account_id
        where session.token_hash = ? and session.last_used_at > ?`,
-      [tokenHash, getSessionCutoff(now)],
+      [now, tokenHash, getSessionCutoff(now)],
     )
     .options({name: embedded.name});
   const [row] = rows;

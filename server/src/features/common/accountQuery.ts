@@ -8,19 +8,21 @@ import {requireFound} from './refusal';
  * lookup, so that the whole request is one prepared statement.
  */
 export interface AccountQuery<Json, Result> {
-  /** Selects one JSON value. It may refer to `account`, a row of `accounts`. */
+  /** Selects one JSON value. It may use `account`, a row of `accounts`, and `request.now`. */
   sql: string;
   toResult(json: Json, accountId: string, today: IsoDate): Result;
 }
 
 export async function runAccountQuery<Json, Result>(
-  {db, account, today}: AccountContext,
+  {db, account, now, today}: AccountContext,
   query: AccountQuery<Json, Result>,
 ): Promise<Result> {
   const [row] = await queryRows<{json: Json}>(
     db,
-    `select (${query.sql}) as json from accounts account where id = :id`,
-    {id: account.id},
+    `select (${query.sql}) as json
+     from accounts account, (select cast(:now as timestamptz) as now) request
+     where id = :id`,
+    {id: account.id, now},
   );
   return query.toResult(requireFound(row).json, account.id, today);
 }

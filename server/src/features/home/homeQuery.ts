@@ -16,6 +16,7 @@ import {
   OPEN_VIOLATION_SQL,
   VISIBLE_VIOLATIONS_SQL,
 } from '../violations/visibleViolations';
+import {INVOICE_REGIONS_SQL, OPEN_BUSINESS_SQL} from './openBusiness';
 
 type HomeJson = Omit<Home, 'user' | 'vehicles' | 'licence'> & {
   user: AccountRow;
@@ -27,6 +28,7 @@ const VIOLATION_SUMMARY_SQL = `
   select json_build_object(
     'unhandledCount', count(*) filter (where state = 'unhandled'),
     'unpaidCount', count(*) filter (where state = 'handled_unpaid'),
+    'totalFine', coalesce(sum(fine), 0),
     'regions', coalesce(json_agg(distinct region), '[]'))
   from open_violations`;
 
@@ -35,7 +37,8 @@ const RECORD_REGIONS_SQL = `
   union all select region from ${LINKED_VEHICLES_SQL}
   union all select region from licence_links join licences on id = licence_id
     where account_id = account.id
-  union all select region from open_violations`;
+  union all select region from open_violations
+  union all select region from invoice_regions`;
 
 const REGION_FEATURES_SQL = `
   select coalesce(json_agg(region_features), '[]') from region_features
@@ -45,13 +48,16 @@ const REGION_FEATURES_SQL = `
 
 export const homeQuery: AccountQuery<HomeJson, Home> = {
   sql: `
-    with open_violations as (
-      select region, state from (${VISIBLE_VIOLATIONS_SQL}) visible where ${OPEN_VIOLATION_SQL})
+    with invoice_regions as (${INVOICE_REGIONS_SQL}),
+    open_violations as (
+      select region, state, fine from (${VISIBLE_VIOLATIONS_SQL}) visible where ${OPEN_VIOLATION_SQL})
     select json_build_object(
       'user', (${userQuery.sql}),
       'vehicles', (${linkedVehiclesQuery.sql}),
       'licence', (${linkedLicenceQuery.sql}),
       'violations', (${VIOLATION_SUMMARY_SQL}),
+      'openBusiness', (${OPEN_BUSINESS_SQL}),
+      'invoiceRegions', array(select region from invoice_regions),
       'unreadCount', (select count(*) from reminders where account_id = account.id and not read),
       'regionFeatures', (${REGION_FEATURES_SQL}))`,
   toResult: (json, accountId, today) => ({

@@ -7,6 +7,7 @@ export const accountResponders = {
   requestCode: () => ({resendAt: '2027-01-08T10:01:00+08:00'}),
   verifyCode: ({user}) => ({token: randomUUID(), user}),
   signOut: () => ({}),
+  deleteAccount: () => ({}),
   registerAccount: (records, {body}) =>
     (records.user = {
       ...USER,
