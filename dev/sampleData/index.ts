@@ -5,6 +5,7 @@ import {saveStaff} from '../../server/src/features/staff/staffAccounts';
 import {REVIEWER_LOGIN} from '../reviewerLogin';
 import {insertAccount} from '../seeding/accounts';
 import {ACCOUNT_PEOPLE} from './accountPeople';
+import {APPLICATION_PEOPLE} from './applicationPeople';
 import {EXAM_PEOPLE} from './examPeople';
 import {loadExamSchedule} from './examSchedule';
 import {LINKING_PEOPLE} from './linkingPeople';
@@ -17,6 +18,7 @@ import {VIOLATION_PEOPLE} from './violationPeople';
 
 export const SAMPLE_PEOPLE: SamplePerson[] = [
   ...LINKING_PEOPLE,
+  ...APPLICATION_PEOPLE,
   ...VIOLATION_PEOPLE,
   ...EXAM_PEOPLE,
   ...PLATE_PEOPLE,

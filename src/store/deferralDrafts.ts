@@ -34,12 +34,14 @@ export interface DeferralDraft {
 
 type DeferralDrafts = Partial<Record<Obligation, DeferralDraft>>;
 
-export function createDraft(): DeferralDraft {
+/** Reason and proof carry over from `source`, a draft for another obligation. */
+export function createDraft(source?: DeferralDraft): DeferralDraft {
   return {
     id: nanoid(),
     step: 'reason',
-    note: '',
-    photos: [],
+    reason: source?.reason,
+    note: source?.note ?? '',
+    photos: source?.photos ?? [],
     requestedDate: '',
   };
 }

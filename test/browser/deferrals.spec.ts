@@ -172,7 +172,7 @@ test('a request is drafted, resumed, sent and withdrawn on a 320-point phone', a
   await phone.pressButton('Continue draft');
   await phone.getByRole('checkbox').click();
   await phone.pressButton('Submit request');
-  await expect(phone.getText('1000 0001')).toBeVisible();
+  await expect(phone.getText('1000-0001')).toBeVisible();
   await phone.auditScreen('deferral-receipt');
   await phone.pressButton('Copy reference');
   await expect(phone.getLastHandOff()).toContainText('10000001');
@@ -236,11 +236,11 @@ test.describe('with the phone and the server in Los Angeles', () => {
     });
     await phone.signIn(applicant);
     await phone.openTile('Deferrals');
-    await expect(phone.getText(/9 Apr 2027, 08:59 your time/)).toBeVisible();
+    await expect(phone.getText(/your time: 9 Apr 2027, 08:59/)).toBeVisible();
     await phone.pressButton('Defer renewal');
     await fillUntilDate(phone);
     await phone.getField('New due date').fill('2028年2月29日');
-    await expect(phone.getText(/29 Feb 2028, 07:59 your time/)).toBeVisible();
+    await expect(phone.getText(/your time: 29 Feb 2028, 07:59/)).toBeVisible();
     await phone.auditScreen('deferral-date');
     await reviewAndSubmit(phone);
 

@@ -22,8 +22,8 @@ async function openPlanner(records = {}) {
   return app;
 }
 
-async function openProofStep() {
-  const app = await openPlanner();
+async function openProofStep(records = {}) {
+  const app = await openPlanner(records);
   await pressButton('Defer renewal');
   await pressButton('Continue');
   await pressByRole('radio', /^Illness/);
@@ -204,6 +204,35 @@ describe('the draft', () => {
     expect(screen.getByText('Draft, not sent yet')).toBeOnTheScreen();
   });
 
+  test('keeps its proof when the type changes', async () => {
+    const app = await openProofStep({
+      licence: {...LICENCE, validUntil: '2027-03-08', reviewDue: '2027-02-01'},
+    });
+    await addPhotos(app);
+    await pressButton('Previous');
+    await pressButton('Previous');
+    await pressByRole('radio', /^Licence review/);
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await continueToReview();
+    await acknowledgeAndSubmit();
+    expect(app.backend.records.applications).toMatchObject([
+      {
+        kind: 'defer_review',
+        requestedDate: '2028-02-01',
+        attachments: [expect.any(String)],
+      },
+    ]);
+  });
+
+  test('can be deleted from the planner', async () => {
+    await openProofStep();
+    await pressButton('Back');
+    await pressButton('Delete draft');
+    await confirmDialog('Delete draft');
+    expect(screen.getByRole('button', {name: 'Defer renewal'})).toBeEnabled();
+  });
+
   test('is wiped with the session', async () => {
     const {backend, device} = await openReviewStep();
     const readStorage = () => [...device.storedItems.values()].join();
@@ -255,6 +284,20 @@ test('offline, an application that was only listed can be read but not withdrawn
   await pressByRole('tab', 'Applications');
   await app.setOnline(false);
   await pressButton(/Renewal deferral/);
-  expect(screen.getByText('1000 0001')).toBeOnTheScreen();
+  expect(screen.getByText('1000-0001')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Withdraw request'})).toBeDisabled();
+});
+
+test('a rejected request that was already resubmitted leads to the newer one', async () => {
+  const rejected = {...APPLICATION, state: 'rejected', rejectReason: '不清晰'};
+  await launchSignedIn({
+    applications: [
+      {...APPLICATION, id: 'newer', reference: '10000002'},
+      rejected,
+    ],
+  });
+  await pressByRole('tab', 'Applications');
+  await pressButton(/Rejected/);
+  await pressButton('View the newer request');
+  expect(screen.getByText('1000-0002')).toBeOnTheScreen();
 });

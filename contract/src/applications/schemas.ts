@@ -79,5 +79,5 @@ export function isDeferral<Value extends {kind: ApplicationKind}>(
 }
 
 export function formatReference(reference: string): string {
-  return reference.replace(/(\d{4})(?=\d)/g, '$1 ');
+  return reference.replace(/(\d{4})(?=\d)/g, '$1-');
 }

@@ -26,6 +26,7 @@ export const applications = {
   referenceCopied: 'Reference copied',
   view: 'View application',
   viewExisting: 'View the request already sent',
+  viewSuccessor: 'View the newer request',
   submit: 'Submit request',
   dates: {
     requested: {from: 'Due date', to: 'Requested date'},

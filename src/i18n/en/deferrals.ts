@@ -13,7 +13,7 @@ export const deferrals = {
       'Proof that you are fit to drive, owed from age 70 or with class C5.',
   },
   due: 'Due {{date}}',
-  localDeadline: 'That day ends in Beijing on {{time}} your time.',
+  localDeadline: 'Deadline in your time: {{time}}',
   status: {
     eligible: 'Can be deferred until {{date}}',
     not_open: 'Deferral opens on {{date}}',
@@ -107,6 +107,7 @@ export const deferralRequest = {
 
 export const calendar = {
   year: 'Year',
+  chooseMonth: 'Choose a month',
   monthFormat: 'MMMM YYYY',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

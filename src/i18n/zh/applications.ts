@@ -26,6 +26,7 @@ export const applications: typeof en.applications = {
   referenceCopied: '流水号已复制',
   view: '查看申请',
   viewExisting: '查看已提交的申请',
+  viewSuccessor: '查看重新提交的申请',
   submit: '提交申请',
   dates: {
     requested: {from: '到期日', to: '申请延期至'},

@@ -12,7 +12,7 @@ export const deferrals: typeof en.deferrals = {
     medical: '证明身体条件适合驾驶，适用于 70 周岁以上及 C5 驾驶人。',
   },
   due: '{{date}}到期',
-  localDeadline: '以北京时间为准，截至您当地时间 {{time}}。',
+  localDeadline: '当地截止时间：{{time}}',
   status: {
     eligible: '最长可延期至 {{date}}',
     not_open: '{{date}}起可申请延期',
@@ -98,6 +98,7 @@ export const deferralRequest: typeof en.deferralRequest = {
 
 export const calendar: typeof en.calendar = {
   year: '年份',
+  chooseMonth: '请选择月份',
   monthFormat: 'YYYY年M月',
   previousMonth: '上个月',
   nextMonth: '下个月',

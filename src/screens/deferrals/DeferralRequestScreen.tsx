@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import type {Licence, Obligation} from '@lutong/contract';
 import {ApplicationReceipt, ResourceScreen} from '../../components';
 import {useApplicationSubmission} from '../../hooks/useApplicationSubmission';
 import type {ScreenProps} from '../../types/navigation';
@@ -8,22 +7,11 @@ import {DateStep} from './components/steps/DateStep';
 import {ProofStep} from './components/steps/ProofStep';
 import {ReasonStep} from './components/steps/ReasonStep';
 import {ReviewStep} from './components/steps/ReviewStep';
-import {TypeStep} from './components/steps/TypeStep';
+import {TypeStep, type TypeStepProps} from './components/steps/TypeStep';
 import {useDeferralDraft} from './useDeferralDraft';
-import {
-  getDeferralOption,
-  useDeferralOverview,
-  type DeferralOverview,
-} from './useDeferralOverview';
+import {getDeferralOption, useDeferralOverview} from './useDeferralOverview';
 
-interface RequestStepsProps {
-  overview: DeferralOverview;
-  licence: Licence;
-  obligation: Obligation;
-  onChangeObligation(obligation: Obligation): void;
-}
-
-function RequestSteps(props: RequestStepsProps): ReactNode {
+function RequestSteps(props: TypeStepProps): ReactNode {
   const {overview, licence, obligation} = props;
   const {draft, ...editing} = useDeferralDraft(obligation);
   const submission = useApplicationSubmission(editing.attachments);

@@ -48,7 +48,7 @@ interface BaseApplicationRow {
   delivery_address: string | null;
   pickup_office_id: string | null;
   state: ApplicationState;
-  /** Whoever last acted on it at the desk. */
+  /** Who made the last change. Null when a rule or the applicant did. */
   reviewer_id: string | null;
   reject_reason: string | null;
   closure_cause: ClosureCause | null;

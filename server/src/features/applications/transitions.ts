@@ -37,6 +37,7 @@ export async function transitionApplications(
          jsonb_build_object('applicationKind', kind, 'state', state), :now
        from changed join accounts account using (person_id)
        where account.verification = 'verified'
+       for key share of account
      )
      select count(*)::integer from changed`,
     {

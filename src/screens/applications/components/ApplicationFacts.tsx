@@ -80,10 +80,7 @@ export function ApplicationFacts({application}: ApplicationProps): ReactNode {
             label={t('replacement.office')}
             detail={`${pickupOffice.name}\n${pickupOffice.address}`}
             onPress={() =>
-              navigation.navigate('Locations', {
-                business: 'replacements',
-                region,
-              })
+              navigation.navigate('Office', {officeId: pickupOffice.id})
             }
           />
         )}

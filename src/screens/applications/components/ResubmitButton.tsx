@@ -7,8 +7,10 @@ import {
   type Application,
   type DeferralApplication,
 } from '@lutong/contract';
+import {applicationsApi} from '../../../api/applications';
 import {Button} from '../../../components';
 import {useAskConfirmation} from '../../../context/dialog';
+import {usePagedResource} from '../../../hooks/useResource';
 import {useStoreDispatch, useStoreSelector} from '../../../hooks/useStore';
 import {createCorrectionDraft, draftSaved} from '../../../store/deferralDrafts';
 
@@ -17,6 +19,24 @@ export function isCorrectable({state, closureCause}: Application): boolean {
   return (
     state === 'rejected' &&
     (closureCause === null || closureCause === 'date_not_allowed')
+  );
+}
+
+/** The newest later request for the same thing, unless it was withdrawn. */
+function useSuccessor({
+  kind,
+  targetId,
+  reference,
+}: Application): Application | undefined {
+  const {data} = usePagedResource(applicationsApi.listApplications, {
+    query: {},
+  });
+  return data?.find(
+    other =>
+      other.kind === kind &&
+      other.targetId === targetId &&
+      other.state !== 'withdrawn' &&
+      Number(other.reference) > Number(reference),
   );
 }
 
@@ -30,6 +50,7 @@ export function ResubmitButton({
   const dispatch = useStoreDispatch();
   const askConfirmation = useAskConfirmation();
   const drafts = useStoreSelector(state => state.deferralDrafts);
+  const successor = useSuccessor(application);
 
   async function correctDeferral(rejected: DeferralApplication): Promise<void> {
     const obligation = OBLIGATION_BY_KIND[rejected.kind];
@@ -50,6 +71,19 @@ export function ResubmitButton({
     navigation.navigate('DeferralRequest', {obligation});
   }
 
+  if (successor) {
+    return (
+      <Button
+        variant="secondary"
+        label={t('applications.viewSuccessor')}
+        onPress={() =>
+          navigation.navigate('ApplicationDetail', {
+            applicationId: successor.id,
+          })
+        }
+      />
+    );
+  }
   return (
     <Button
       icon="file-edit-outline"

@@ -87,9 +87,7 @@ function DeadlineAdvice({
           detail={t('absence.tooLongHint', {date: formatDate(latestDate)})}
         />
       )}
-      {option.status === 'eligible' && (
-        <RequestButtons obligation={option.obligation} />
-      )}
+      <RequestButtons option={option} />
     </>
   );
 }

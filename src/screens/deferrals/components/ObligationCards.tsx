@@ -82,12 +82,7 @@ export function ObligationCards({
           <Card key={obligation}>
             <ObligationSummary option={option} />
             <OptionStatus option={option} region={licence.issueRegion} />
-            {option.status === 'eligible' && (
-              <RequestButtons
-                obligation={obligation}
-                isDisabled={blocker !== null}
-              />
-            )}
+            <RequestButtons option={option} isDisabled={blocker !== null} />
           </Card>
         );
       })}

@@ -1,20 +1,20 @@
 import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {Obligation} from '@lutong/contract';
 import {AppText, Button, Column, Row} from '../../../components';
 import {useAskConfirmation} from '../../../context/dialog';
 import {useStoreDispatch, useStoreSelector} from '../../../hooks/useStore';
 import {draftDeleted} from '../../../store/deferralDrafts';
+import type {DeferralOption} from '../useDeferralOverview';
 
 interface RequestButtonsProps {
-  obligation: Obligation;
+  option: DeferralOption;
   isDisabled?: boolean;
 }
 
 /** Starts a request, or resumes or deletes its draft. */
 export function RequestButtons({
-  obligation,
+  option: {obligation, status},
   isDisabled,
 }: RequestButtonsProps): ReactNode {
   const {t} = useTranslation();
@@ -37,17 +37,22 @@ export function RequestButtons({
     }
   }
 
+  if (status !== 'eligible' && !hasDraft) {
+    return null;
+  }
   return (
     <Column gap="xs">
-      <Button
-        label={
-          hasDraft
-            ? t('deferrals.resumeDraft')
-            : t(`deferrals.start.${obligation}`)
-        }
-        isDisabled={isDisabled}
-        onPress={() => navigation.navigate('DeferralRequest', {obligation})}
-      />
+      {status === 'eligible' && (
+        <Button
+          label={
+            hasDraft
+              ? t('deferrals.resumeDraft')
+              : t(`deferrals.start.${obligation}`)
+          }
+          isDisabled={isDisabled}
+          onPress={() => navigation.navigate('DeferralRequest', {obligation})}
+        />
+      )}
       {hasDraft && (
         <Row isSpread gap="xs">
           <AppText variant="caption" color="warning">

@@ -102,7 +102,11 @@ export function DateSheet({
         <Column isFlexible>
           <Button
             variant="link"
-            label={moment.utc(month).format(t('calendar.monthFormat'))}
+            label={
+              isChoosingMonth
+                ? t('calendar.chooseMonth')
+                : moment.utc(month).format(t('calendar.monthFormat'))
+            }
             onPress={() => setIsChoosingMonth(!isChoosingMonth)}
           />
         </Column>

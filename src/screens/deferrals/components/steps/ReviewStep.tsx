@@ -105,7 +105,7 @@ export function ReviewStep({
         <ListGroup>
           <ListRow
             label={t(`deadlines.${option.obligation}`)}
-            value={t('deferrals.due', {date: formatDate(option.dueDate)})}
+            detail={t('deferrals.due', {date: formatDate(option.dueDate)})}
             onPress={createStepOpener('type')}
           />
           <ListRow

@@ -21,7 +21,7 @@ import {useDraftBlocker} from '../../useDraftBlocker';
 import {CancellationWarning, OptionStatus} from '../OptionStatus';
 import {StepScreen} from './StepScreen';
 
-interface TypeStepProps {
+export interface TypeStepProps {
   overview: DeferralOverview;
   licence: Licence;
   obligation: Obligation;
@@ -37,9 +37,7 @@ export function TypeStep({
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const [obligation, setObligation] = useState(initialObligation);
-  const savedDraft = useStoreSelector(
-    state => state.deferralDrafts[obligation],
-  );
+  const drafts = useStoreSelector(state => state.deferralDrafts);
   const options = OBLIGATIONS.map(item =>
     getDeferralOption(overview, licence, item),
   );
@@ -48,10 +46,13 @@ export function TypeStep({
   const blocker = useDraftBlocker(gate);
 
   function openDraft(): void {
+    const savedDraft = drafts[obligation];
     dispatch(
       draftSaved({
         obligation,
-        draft: savedDraft ? {...savedDraft, step: 'reason'} : createDraft(),
+        draft: savedDraft
+          ? {...savedDraft, step: 'reason'}
+          : createDraft(drafts[initialObligation]),
       }),
     );
     onChangeObligation(obligation);
