@@ -1,10 +1,10 @@
-import {spawn, type SpawnOptions} from 'node:child_process';
+import {spawn, type SpawnOptionsWithoutStdio} from 'node:child_process';
 import {once} from 'node:events';
 
 /** Runs Node with `args` until its output matches `portPattern`, whose group is the port. */
 export async function startChildServer(
   args: string[],
-  options: SpawnOptions,
+  options: SpawnOptionsWithoutStdio,
   portPattern: RegExp,
 ) {
   const child = spawn(process.execPath, args, options);
