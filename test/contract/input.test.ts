@@ -224,6 +224,7 @@ describe('a name', () => {
     ['王　芳', '王芳'],
     ['阿依古丽•买买提', '阿依古丽·买买提'],
     ['刘𬎆', '刘𬎆'],
+    ['Анна Ким', 'Анна Ким'],
     [" Anne  O'Neill-Ｌｉ ", "Anne O'Neill-Li"],
   ])('%s is stored as %s', (input, expected) => {
     expect(personNameSchema.parse(input)).toBe(expected);

@@ -5,7 +5,7 @@ import {removeInvisibleCharacters, toHalfWidth} from './text';
 
 export type ParseResult = {value: string} | {error: InputErrorCode};
 
-const SEPARATORS = /[\s·•・･‧∙⋅.。\-\u2010-\u2015−]/g;
+const SEPARATORS = /[\s·•・･‧∙⋅.。\-\u2010-\u2015−\u200c-\u200d]/g;
 
 /** Upper-case and half-width, without separators or invisible characters. */
 export function compactIdentifier(input: string): string {
