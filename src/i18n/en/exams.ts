@@ -36,7 +36,7 @@ export const exams = {
   cancellableUntil: 'You can cancel until {{time}}.',
   finalTitle: 'This booking cannot be cancelled',
   finalHint: 'The exam starts in less than 24 hours.',
-  booked: '{{subject}} is booked',
+  booked: 'Your exam is booked',
   cancel: 'Cancel booking',
   cancelTitle: 'Cancel {{subject}}?',
   cancelMessage: 'Your seat on {{time}} will be offered to others.',

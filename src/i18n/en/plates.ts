@@ -7,7 +7,7 @@ export const plates = {
   invoiceGuide:
     'Use the 8 or 20 digits marked 发票号码, not the 12-digit code marked 发票代码.',
   showNumbers: 'Show numbers',
-  currentHolds: 'Held for you',
+  recentHolds: 'Your picks',
   earlierHolds: 'Earlier picks',
   chooseTitle: 'Choose a number',
   noCandidatesTitle: 'These numbers are no longer reserved',

@@ -32,7 +32,7 @@ export const exams: typeof en.exams = {
   cancellableUntil: '{{time}} 前可取消预约。',
   finalTitle: '本次预约不可取消',
   finalHint: '距开考已不足 24 小时。',
-  booked: '{{subject}}预约成功',
+  booked: '预约成功',
   cancel: '取消预约',
   cancelTitle: '取消{{subject}}预约？',
   cancelMessage: '您在 {{time}} 的名额将释放给其他考生。',

@@ -8,7 +8,7 @@ export const plates: typeof en.plates = {
   vin: '车辆识别代号',
   invoiceGuide: '请填写 8 位或 20 位的“发票号码”，而非 12 位的“发票代码”。',
   showNumbers: '开始选号',
-  currentHolds: '已预选号牌',
+  recentHolds: '我的预选号牌',
   earlierHolds: '选号记录',
   chooseTitle: '选择号牌号码',
   noCandidatesTitle: '这些号码已不再为您保留',

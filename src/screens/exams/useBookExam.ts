@@ -1,3 +1,4 @@
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getCancellationDeadline,
@@ -7,6 +8,7 @@ import {
 import {examsApi} from '../../api/exams';
 import {useAskConfirmation} from '../../context/dialog';
 import {useShowToast} from '../../context/toast';
+import {usePagedResource} from '../../hooks/useResource';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useSubmission, type SubmissionStatus} from '../../hooks/useSubmission';
 import {formatOfficialTime} from '../../i18n/format';
@@ -22,6 +24,26 @@ export function useBookExam(onBooked: () => void): ExamSubmission {
   const showToast = useShowToast();
   const nowMs = useServerTime();
   const {submit, ...status} = useSubmission(examsApi.bookExam);
+  const bookings = usePagedResource(examsApi.listExamBookings, {query: {}});
+  const [sentSlotId, setSentSlotId] = useState<string>();
+
+  function finishBooking(): void {
+    showToast(t('exams.booked'));
+    onBooked();
+  }
+
+  // After a lost response, the user's own booking could make the slot look full.
+  const isBookedDespiteError =
+    status.error !== undefined &&
+    bookings.data?.some(
+      ({slotId, state}) => slotId === sentSlotId && state === 'booked',
+    );
+  const recoverBooking = useEffectEvent(finishBooking);
+  useEffect(() => {
+    if (isBookedDespiteError) {
+      recoverBooking();
+    }
+  }, [isBookedDespiteError]);
 
   function formatCancellationTerms(startsAt: string): string {
     const time = formatOfficialTime(getCancellationDeadline(startsAt));
@@ -37,9 +59,13 @@ export function useBookExam(onBooked: () => void): ExamSubmission {
       message: `${formatOfficialTime(slot.startsAt)}\n\n${formatCancellationTerms(slot.startsAt)}`,
       confirmLabel: t('exams.confirmAction'),
     });
-    if (isConfirmed && (await submit({body: {slotId: slot.id}})).data) {
-      showToast(t('exams.booked', {subject}));
-      onBooked();
+    if (!isConfirmed) {
+      return;
+    }
+    setSentSlotId(slot.id);
+    const {data} = await submit({body: {slotId: slot.id}});
+    if (data) {
+      finishBooking();
     }
   }
 

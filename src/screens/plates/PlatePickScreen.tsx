@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {getCandidateState, invoiceLookupSchema} from '@lutong/contract';
+import {invoiceLookupSchema, type PlateCandidate} from '@lutong/contract';
 import {platesApi} from '../../api/plates';
 import {ResourceScreen, SubmitButton} from '../../components';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -27,6 +27,11 @@ export function PlatePickScreen({
   });
   useDiscardGuard(form.formState.isDirty);
 
+  // Includes a hold that ended early, so that its reason shows above the form.
+  function isRecent(hold: PlateCandidate): boolean {
+    return Date.parse(hold.heldUntil) > nowMs;
+  }
+
   const openPlatePick = form.handleSubmit(async body => {
     const {data} = await lookup.submit({body});
     if (data) {
@@ -49,17 +54,13 @@ export function PlatePickScreen({
       {({items}) => (
         <>
           <HoldSection
-            title={t('plates.currentHolds')}
-            holds={items.filter(
-              hold => getCandidateState(hold, nowMs) === 'held',
-            )}
+            title={t('plates.recentHolds')}
+            holds={items.filter(isRecent)}
           />
           <InvoiceFields form={form} />
           <HoldSection
             title={t('plates.earlierHolds')}
-            holds={items.filter(
-              hold => getCandidateState(hold, nowMs) !== 'held',
-            )}
+            holds={items.filter(hold => !isRecent(hold))}
           />
         </>
       )}
