@@ -220,6 +220,13 @@ describe('a custom pattern', () => {
     expect(body.refreshesLeft).toBe(9);
   });
 
+  test('can match a number that is already on offer to the buyer', async () => {
+    const {buyer, pick} = await createOpenPick();
+    const [number] = listNumbers(pick);
+    const {body} = await buyer.refreshPick(number.slice(2));
+    expect(listNumbers(body)).toEqual([number]);
+  });
+
   test('changes nothing when no number matches', async () => {
     const {buyer, pick} = await createOpenPick();
     expect((await buyer.refreshPick('88888')).body.code).toBe(
@@ -241,7 +248,7 @@ describe('a custom pattern', () => {
     ]);
   });
 
-  test('refuses an SQL wildcard', async () => {
+  test('refuses a character that no plate has', async () => {
     const {buyer} = await createOpenPick();
     expect((await buyer.refreshPick('6K%88')).body.fields).toEqual({
       pattern: 'pattern_characters',

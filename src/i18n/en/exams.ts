@@ -23,7 +23,7 @@ export const exams = {
   site: 'Exam site',
   date: 'Date',
   dateFormat: 'ddd D MMM YYYY',
-  time: 'Start time, Beijing time',
+  time: 'Start (Beijing time)',
   seatsLeft_one: '{{count}} seat left',
   seatsLeft_other: '{{count}} seats left',
   full: 'Full',

@@ -13,7 +13,8 @@ export const plates = {
   noCandidatesTitle: 'These numbers are no longer reserved',
   noCandidatesHint:
     'Go back and show the numbers again. You will get the same ones where they are still free.',
-  fewCandidates: 'No more numbers are available right now',
+  fewCandidates_one: 'Only {{count}} free number was found',
+  fewCandidates_other: 'Only {{count}} free numbers were found',
   refresh: 'Refresh',
   refreshesLeft_one: '{{count}} refresh left today',
   refreshesLeft_other: '{{count}} refreshes left today',

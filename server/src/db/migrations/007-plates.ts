@@ -40,6 +40,17 @@ create table plate_pool (
 create index on plate_pool (region, plate_type, random_key);
 create index on plate_pool (series_id);
 
+-- One token for each character and its position. A wildcard gives none, so a
+-- number matches a pattern when it has all of the pattern's tokens.
+create function list_serial_tokens(region text, serial text) returns text[]
+language sql immutable as $$
+  select array(
+    select region || ordinal::text || symbol
+    from unnest(string_to_array(serial, null)) with ordinality symbols (symbol, ordinal)
+    where symbol ~ '[A-Z0-9]')
+$$;
+create index on plate_pool using gin (list_serial_tokens(region, substr(number, 3)));
+
 -- A released offer is deleted, so every row in another state is or was a hold.
 create table plate_candidates (
   id uuid primary key default gen_random_uuid(),

@@ -1,10 +1,5 @@
 import type {Knex} from 'knex';
-import {
-  getProvinceCode,
-  HOUR_MS,
-  PLATE_OFFER_HOURS,
-  PLATE_WILDCARD,
-} from '@lutong/contract';
+import {getProvinceCode, HOUR_MS, PLATE_OFFER_HOURS} from '@lutong/contract';
 import type {InvoiceRow} from '../../db/rows/plates';
 import type {Context} from '../common/context';
 import {expireCandidates} from './candidates';
@@ -12,6 +7,7 @@ import {expireCandidates} from './candidates';
 interface OfferRequest {
   invoice: InvoiceRow;
   count: number;
+  pattern?: string;
   /** Restricts the rows of `plate_pool` that may be offered. */
   filter?: Knex.QueryCallback;
 }
@@ -21,9 +17,14 @@ interface PoolRange {
   minRandomKey: number;
 }
 
-/** The first two wildcards stand for the province and the authority letter. */
-export function toLikePattern(pattern: string): string {
-  return `__${pattern.replaceAll(PLATE_WILDCARD, '_')}`;
+/** Unlike LIKE with a leading wildcard, this uses an index. */
+function filterByPattern(region: string, pattern: string): Knex.QueryCallback {
+  return query => {
+    query.whereRaw(
+      'list_serial_tokens(region, substr(number, 3)) @> list_serial_tokens(?, ?)',
+      [region, pattern],
+    );
+  };
 }
 
 /** The city's pool, then its province's: each from a random key, then from its start. */
@@ -37,7 +38,7 @@ function listPoolRanges(invoiceRegion: string): PoolRange[] {
 
 function lockFreeNumbers(
   {db, now}: Context,
-  {invoice, count, filter = () => {}}: OfferRequest,
+  {invoice, count, pattern, filter = () => {}}: OfferRequest,
   {region, minRandomKey}: PoolRange,
 ): Promise<string[]> {
   const reservation = db('plate_candidates')
@@ -48,6 +49,7 @@ function lockFreeNumbers(
     .where({region, plate_type: invoice.plate_type})
     .where('random_key', '>=', minRandomKey)
     .where(filter)
+    .where(pattern ? filterByPattern(region, pattern) : {})
     .whereNotExists(reservation)
     .orderBy('random_key')
     .limit(count)

@@ -9,7 +9,7 @@ import {parseOrRefuse, Refusal} from '../common/refusal';
 import {requireFeatureEnabled} from '../regions/regions';
 import {releaseOffers} from './candidates';
 import {lockInvoice, requirePickAllowed} from './invoices';
-import {offerNumbers, toLikePattern} from './offerNumbers';
+import {offerNumbers} from './offerNumbers';
 import {countRefreshes, readPlatePick} from './platePick';
 
 async function offerRandomNumbers(
@@ -42,7 +42,7 @@ async function offerMatchingNumbers(
   const numbers = await offerNumbers(context, {
     invoice,
     count: PLATE_CANDIDATE_COUNT,
-    filter: query => query.whereLike('number', toLikePattern(pattern)),
+    pattern,
   });
   if (numbers.length === 0) {
     throw new Refusal('pattern_unmatched');

@@ -47,7 +47,10 @@ export function CandidateChoices({
         ))}
       </Column>
       {pick.candidates.length < PLATE_CANDIDATE_COUNT && (
-        <Notice tone="muted" title={t('plates.fewCandidates')} />
+        <Notice
+          tone="muted"
+          title={t('plates.fewCandidates', {count: pick.candidates.length})}
+        />
       )}
     </Column>
   );

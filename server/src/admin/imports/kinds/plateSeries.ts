@@ -130,6 +130,8 @@ export const plateSeriesImport = defineImportKind({
     });
     await removeWithdrawnNumbers(context);
     await addUnregisteredNumbers(context);
+    // One row adds up to 100,000 numbers, which outdates the planner's statistics.
+    await context.db.raw('analyze plate_pool');
     return counts;
   },
 });
