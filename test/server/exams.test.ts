@@ -245,17 +245,15 @@ describe('the list of bookings', () => {
   test('keeps an active booking above a page of newer cancelled ones', async () => {
     const {user, booking} = await createExamBooking(server);
     const {now} = server.getContext();
-    await server
-      .db('exam_bookings')
-      .insert(
-        Array(PAGE_SIZE + 1).fill({
-          person_id: user.personId,
-          slot_id: booking.slotId,
-          state: 'cancelled',
-          created_at: now,
-          updated_at: now,
-        }),
-      );
+    await server.db('exam_bookings').insert(
+      Array(PAGE_SIZE + 1).fill({
+        person_id: user.personId,
+        slot_id: booking.slotId,
+        state: 'cancelled',
+        created_at: now,
+        updated_at: now,
+      }),
+    );
     const {body: firstPage} = await user.call('listExamBookings');
     const {body: lastPage} = await user.call('listExamBookings', {
       query: {after: firstPage.next},

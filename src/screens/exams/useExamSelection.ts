@@ -23,7 +23,7 @@ export interface ExamChoices {
 interface ExamSelection {
   choices: ExamChoices;
   setChoices(choices: ExamChoices): void;
-  /** Its `error` and `refresh` cover the dates and slots too. */
+  /** Its `updatedAt`, `error` and `refresh` cover the dates and slots too. */
   sites: Resource<ExamSiteList>;
   dates: Resource<Page<ExamDate>>;
   slots: Resource<Page<ExamSlot>>;
@@ -52,6 +52,7 @@ export function useExamSelection(): ExamSelection {
     setChoices,
     sites: {
       ...sites,
+      updatedAt: slots.updatedAt ?? dates.updatedAt ?? sites.updatedAt,
       error: sites.error ?? dates.error ?? slots.error,
       refresh: () =>
         Promise.all([
