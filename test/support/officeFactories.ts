@@ -16,6 +16,7 @@ export function buildOffice(columns = {}) {
     datum: 'gcj02',
     business_types: 'vehicles|licence|replacements|deferrals',
     hours: 'Mo-Fr 09:00-12:00,13:30-17:00',
+    status: 'active',
     ...columns,
   };
 }

@@ -54,7 +54,7 @@ export function ResourceList<Item extends {id: string}>({
       <FreshnessBanner resource={resource} />
       <FlashList
         ref={listRef}
-        data={resource.data}
+        data={resource.data ?? []}
         keyExtractor={item => item.id}
         renderItem={({item}) => (
           <View style={styles.row}>{renderItem(item)}</View>
@@ -75,7 +75,10 @@ export function ResourceList<Item extends {id: string}>({
         onViewableItemsChanged={
           onVisibleItemsChange &&
           (({viewableItems}) =>
-            onVisibleItemsChange(viewableItems.map(token => token.item)))
+            onVisibleItemsChange(
+              // A delayed report can name an index that a shorter list no longer has.
+              viewableItems.flatMap(token => token.item ?? []),
+            ))
         }
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={refreshControl}

@@ -31,7 +31,8 @@ export const offices = {
     locating: 'Finding your location…',
     located: 'Nearest first, in a straight line',
     far: 'No office is near you, so they are listed by region.',
-    reason: 'Your location is sent only to about 1 km, and is never stored.',
+    reason:
+      'We receive your location rounded to about 1\u00a0km, and never store it.',
     requestable: {
       title: 'See which offices are nearest',
       action: 'Use my location',
@@ -75,8 +76,8 @@ export const offices = {
     unlisted: 'No offices have been published yet. Please check again later.',
     showAllRegions: 'Show all regions',
     showAnyBusiness: 'Show any business',
-    noneOpenNow: 'None is open now',
-    noneOpenOn: 'None is open on {{day}}',
+    noneOpenNow: 'No office is open now',
+    noneOpenOn: 'No office is open on {{day}}',
     earliest: 'The earliest day you can go is {{day}}.',
     showDay: 'Show {{day}}',
   },

@@ -8,8 +8,8 @@ export const offices: typeof en.offices = {
   noOpenDay: '{{dueDate}}到期前不再办公',
   provinceFallback: '{{city}}未找到相关网点，以下为{{province}}其他网点。',
   formats: {
-    day: 'M月D日ddd',
-    dayWithYear: 'YYYY年M月D日ddd',
+    day: 'M月D日（ddd）',
+    dayWithYear: 'YYYY年M月D日（ddd）',
     meters: '{{value}} 米',
     kilometers: '{{value}} 公里',
     aboutKilometers: '约 {{value}} 公里',

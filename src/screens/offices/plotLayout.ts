@@ -1,21 +1,23 @@
-import {
-  getBearingRadians,
-  getDistanceMeters,
-  type Coordinates,
-} from '@lutong/contract';
+import {getDistanceMeters, type Coordinates} from '@lutong/contract';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {
+  fitProjection,
+  PLOT_PADDING,
+  type Point,
+  type Projection,
+  type Size,
+} from './plotProjection';
 
 /** As many touch targets as fit the plot of a 320-point phone without overlap. */
 export const MAX_MARKER_COUNT = 6;
 export const MAX_PLOT_RADIUS_METERS = 80_000;
 export const COMPASS_SIZE = {width: 36, height: 48};
+export const MARKER_SIZE = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
+export const NAME_LABEL_SIZE = {width: 76, height: 34};
 export const RING_LABEL_SIZE = {width: 52, height: 20};
 
-export const MARKER_SIZE = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
 // A marker's disc is smaller than its touch target, which leaves the dot clear.
-const USER_SIZE = {width: 8, height: 8};
-const PLOT_PADDING = 26;
-const MIN_SPAN_METERS = 600;
+const USER_SIZE = {width: 12, height: 12};
 const MIN_RING_SPACING = 44;
 const SEARCH_STEP = 4;
 const SEARCH_DIRECTION_COUNT = 48;
@@ -23,68 +25,25 @@ const RING_STEPS_METERS = [100, 1000, 10_000, 100_000].flatMap(magnitude =>
   [1, 2, 5].map(factor => factor * magnitude),
 );
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
 /** `x` and `y` are its centre. */
 type Box = Point & Size;
 
-interface Projection {
-  pointsPerMeter: number;
-  projectPoint(coordinates: Coordinates): Point;
+/** Reserves a box at the first of `centers` where it overlaps nothing. */
+type ReserveBox = (centers: Point[], size: Size) => Point | undefined;
+
+export interface PlotMarker {
+  position: Point;
+  /** Differs from `position` where markers would overlap. */
+  center: Point;
+  /** Undefined when the name has no room. */
+  labelCenter: Point | undefined;
 }
 
 export interface PlotLayout extends Projection, Size {
-  /** `center` differs from the true `position` where markers would overlap. */
-  markers: {position: Point; center: Point}[];
+  markers: PlotMarker[];
   /** Undefined without a position, or when it is too far away to share the plot. */
   user: Point | undefined;
   rings: {meters: number; radius: number; labelCenter: Point | undefined}[];
-}
-
-/** Azimuthal equidistant: distances and bearings from `origin` are true. North is up. */
-function fitProjection(
-  origin: Coordinates,
-  offices: Coordinates[],
-  {width, height}: Size,
-): Projection {
-  function toMeters(coordinates: Coordinates): Point {
-    const distance = getDistanceMeters(origin, coordinates);
-    const bearing = getBearingRadians(origin, coordinates);
-    return {x: distance * Math.sin(bearing), y: -distance * Math.cos(bearing)};
-  }
-  const offsets = [origin, ...offices].map(toMeters);
-
-  function fitAxis(
-    axis: keyof Point,
-    length: number,
-  ): {middle: number; scale: number} {
-    const min = Math.min(...offsets.map(offset => offset[axis]));
-    const max = Math.max(...offsets.map(offset => offset[axis]));
-    const span = Math.max(max - min, MIN_SPAN_METERS);
-    return {middle: (min + max) / 2, scale: (length - 2 * PLOT_PADDING) / span};
-  }
-  const xAxis = fitAxis('x', width);
-  const yAxis = fitAxis('y', height);
-  const pointsPerMeter = Math.min(xAxis.scale, yAxis.scale);
-
-  return {
-    pointsPerMeter,
-    projectPoint(coordinates) {
-      const {x, y} = toMeters(coordinates);
-      return {
-        x: width / 2 + (x - xAxis.middle) * pointsPerMeter,
-        y: height / 2 + (y - yAxis.middle) * pointsPerMeter,
-      };
-    },
-  };
 }
 
 function isOverlapping(first: Box, second: Box): boolean {
@@ -94,13 +53,6 @@ function isOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-type ReserveBox = (
-  center: Point,
-  radius: number,
-  size: Size,
-) => Box | undefined;
-
-/** The returned function reserves the first free box on a circle, if there is one. */
 function createBoxAllocator(plot: Size, initialBoxes: Box[]): ReserveBox {
   const reserved = [...initialBoxes];
   const isFree = (box: Box): boolean =>
@@ -108,21 +60,28 @@ function createBoxAllocator(plot: Size, initialBoxes: Box[]): ReserveBox {
     Math.abs(box.y - plot.height / 2) <= (plot.height - box.height) / 2 &&
     !reserved.some(other => isOverlapping(box, other));
 
-  return (center, radius, size) => {
-    for (let index = 0; index < SEARCH_DIRECTION_COUNT; index += 1) {
-      const angle = (2 * Math.PI * index) / SEARCH_DIRECTION_COUNT;
-      const box = {
-        x: center.x + radius * Math.cos(angle),
-        y: center.y + radius * Math.sin(angle),
-        ...size,
-      };
-      if (isFree(box)) {
-        reserved.push(box);
-        return box;
-      }
+  return (centers, size) => {
+    const box = centers.map(center => ({...center, ...size})).find(isFree);
+    if (box) {
+      reserved.push(box);
     }
-    return undefined;
+    return box;
   };
+}
+
+/** Clockwise, starting to the right of `center`. */
+function listCirclePoints(
+  center: Point,
+  radius: number,
+  pointCount = SEARCH_DIRECTION_COUNT,
+): Point[] {
+  return Array.from({length: pointCount}, (_value, index) => {
+    const angle = (2 * Math.PI * index) / pointCount;
+    return {
+      x: center.x + radius * Math.cos(angle),
+      y: center.y + radius * Math.sin(angle),
+    };
+  });
 }
 
 function placeMarker(
@@ -131,12 +90,18 @@ function placeMarker(
   reserveBox: ReserveBox,
 ): Point {
   for (let radius = 0; radius < plot.width; radius += SEARCH_STEP) {
-    const box = reserveBox(position, radius, MARKER_SIZE);
-    if (box) {
-      return box;
+    const center = reserveBox(listCirclePoints(position, radius), MARKER_SIZE);
+    if (center) {
+      return center;
     }
   }
   return position;
+}
+
+/** To the right of the marker, else to its left. */
+function placeName(marker: Point, reserveBox: ReserveBox): Point | undefined {
+  const offset = (MARKER_SIZE.width + NAME_LABEL_SIZE.width) / 2 + 1;
+  return reserveBox(listCirclePoints(marker, offset, 2), NAME_LABEL_SIZE);
 }
 
 function placeRings(
@@ -151,7 +116,10 @@ function placeRings(
   return Array.from({length: ringCount}, (_value, index) => {
     const meters = (index + 1) * stepMeters;
     const radius = meters * pointsPerMeter;
-    const labelCenter = reserveBox(user, radius, RING_LABEL_SIZE);
+    const labelCenter = reserveBox(
+      listCirclePoints(user, radius),
+      RING_LABEL_SIZE,
+    );
     return {meters, radius, labelCenter};
   });
 }
@@ -180,10 +148,14 @@ export function layOutPlot(
     {...compassCenter, ...COMPASS_SIZE},
     ...(user ? [{...user, ...USER_SIZE}] : []),
   ]);
-  const markers = offices.map(plot.projectPoint).map(position => ({
+  const discs = offices.map(plot.projectPoint).map(position => ({
     position,
     center: placeMarker(position, size, reserveBox),
   }));
   const rings = user ? placeRings(user, plot, reserveBox) : [];
+  const markers = discs.map(disc => ({
+    ...disc,
+    labelCenter: placeName(disc.center, reserveBox),
+  }));
   return {...plot, markers, user, rings};
 }

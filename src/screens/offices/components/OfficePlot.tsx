@@ -1,61 +1,13 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {AppText, Icon, Touchable} from '../../../components';
-import {RADIUS} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
-import {formatDistance} from '../officeText';
-import {
-  COMPASS_SIZE,
-  layOutPlot,
-  MARKER_SIZE,
-  RING_LABEL_SIZE,
-  type Point,
-  type Size,
-} from '../plotLayout';
+import {layOutPlot} from '../plotLayout';
+import type {Size} from '../plotProjection';
 import type {OfficeSelection} from '../useOfficeSelection';
 import type {UserPosition} from '../usePosition';
 import {PlotBackdrop} from './PlotBackdrop';
-import {RankBadge} from './RankBadge';
-
-function getBoxStyle({x, y}: Point, {width, height}: Size): ViewStyle {
-  return {left: x - width / 2, top: y - height / 2, width, height};
-}
-
-function Compass(): ReactNode {
-  const {t} = useTranslation();
-  return (
-    <View aria-hidden style={[styles.box, styles.compass]}>
-      <Icon name="navigation" color="primary" size={16} />
-      <AppText variant="chip" color="primary" allowFontScaling={false}>
-        {t('offices.map.north')}
-      </AppText>
-    </View>
-  );
-}
-
-function RingLabel({
-  center,
-  meters,
-}: {
-  center: Point;
-  meters: number;
-}): ReactNode {
-  const backgroundColor = useColors().accentTint;
-  return (
-    <View
-      aria-hidden
-      style={[styles.box, getBoxStyle(center, RING_LABEL_SIZE)]}>
-      <AppText
-        variant="chip"
-        color="muted"
-        allowFontScaling={false}
-        style={[styles.ringText, {backgroundColor}]}>
-        {formatDistance({meters, isApproximate: false})}
-      </AppText>
-    </View>
-  );
-}
+import {Compass, OfficeMarker, RingLabel} from './PlotOverlays';
 
 interface OfficePlotProps {
   selection: OfficeSelection;
@@ -77,11 +29,7 @@ export function OfficePlot({
     <View
       role="group"
       aria-label={t('offices.map.title')}
-      onLayout={({
-        nativeEvent: {
-          layout: {width, height},
-        },
-      }) => setSize({width, height})}
+      onLayout={event => setSize(event.nativeEvent.layout)}
       style={[styles.plot, {backgroundColor: colors.accentTint}]}>
       {layout && (
         <PlotBackdrop
@@ -97,19 +45,17 @@ export function OfficePlot({
           ),
       )}
       <Compass />
-      {markedEntries.map(({id, rank, office: {name}}, index) => {
-        const center = layout?.markers[index]?.center;
+      {markedEntries.map((entry, index) => {
+        const marker = layout?.markers[index];
         return (
-          center && (
-            <Touchable
-              key={id}
-              role="radio"
-              aria-checked={id === selectedId}
-              aria-label={t('offices.map.marker', {rank, name})}
-              onPress={() => selectMarker(id)}
-              style={[styles.box, getBoxStyle(center, MARKER_SIZE)]}>
-              <RankBadge rank={rank} isSelected={id === selectedId} />
-            </Touchable>
+          marker && (
+            <OfficeMarker
+              key={entry.id}
+              entry={entry}
+              marker={marker}
+              isSelected={entry.id === selectedId}
+              onPress={() => selectMarker(entry.id)}
+            />
           )
         );
       })}
@@ -117,9 +63,4 @@ export function OfficePlot({
   );
 }
 
-const styles = StyleSheet.create({
-  plot: {flex: 1},
-  box: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
-  compass: {top: 0, right: 0, ...COMPASS_SIZE},
-  ringText: {paddingHorizontal: 2, borderRadius: RADIUS.field},
-});
+const styles = StyleSheet.create({plot: {flex: 1}});

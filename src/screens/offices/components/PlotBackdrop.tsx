@@ -2,7 +2,8 @@ import {Fragment, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, type CircleProps} from 'react-native-svg';
 import {useColors} from '../../../theme/themes';
-import type {PlotLayout, Point, Size} from '../plotLayout';
+import type {PlotLayout} from '../plotLayout';
+import type {Point, Size} from '../plotProjection';
 
 const GRID_SPACING = 32;
 const MIN_ACCURACY_RADIUS = 13;
