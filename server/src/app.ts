@@ -11,12 +11,16 @@ export function createApp(
   services: Services,
   trustedProxies?: string,
 ): Express {
-  return express()
-    .disable('x-powered-by')
-    .disable('etag')
-    .set('trust proxy', trustedProxies || false)
-    .use(API_BASE_PATH, createApiRouter(services))
-    .use(createPaymentRouter(services))
-    .use('/desk', createDeskRouter(services))
-    .use('/health', createHealthRouter(services));
+  return (
+    express()
+      .disable('x-powered-by')
+      .disable('etag')
+      // In any other mode, Express's own error page shows the stack.
+      .set('env', 'production')
+      .set('trust proxy', trustedProxies || false)
+      .use(API_BASE_PATH, createApiRouter(services))
+      .use(createPaymentRouter(services))
+      .use('/desk', createDeskRouter(services))
+      .use('/health', createHealthRouter(services))
+  );
 }

@@ -4,6 +4,8 @@ import type {AddressInfo} from 'node:net';
 import {SERVER_TIMEOUT_MS} from '@lutong/contract';
 
 const IDLE_SWEEP_INTERVAL_MS = 100;
+// Above the usual 60 s of a proxy, which would otherwise reuse closing connections.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface RunningServer {
   server: Server;
@@ -17,7 +19,10 @@ export async function startHttpServer(
   port: number,
   host?: string,
 ): Promise<RunningServer> {
-  const server = createServer(listener).listen({port, host});
+  const server = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    listener,
+  ).listen({port, host});
   await once(server, 'listening');
 
   async function close(): Promise<void> {

@@ -24,6 +24,23 @@ export const secureUrlSchema = z
     'must be an https URL, or an http URL on loopback',
   );
 
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+function isProxyList(list: string): boolean {
+  return list
+    .split(',')
+    .map(proxy => proxy.trim())
+    .every(
+      proxy => proxySchema.safeParse(proxy).success && !proxy.endsWith('/0'),
+    );
+}
+
 export const adminSettingsSchema = z.object({
   DATABASE_URL: z
     .string('is not set')
@@ -48,7 +65,13 @@ export const serverSettingsSchema = adminSettingsSchema.extend({
     .max(65535)
     .default(3000),
   HOST: z.string().optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      list => list === '' || isProxyList(list),
+      'must list addresses or subnets, as in 10.0.0.0/8,loopback',
+    )
+    .optional(),
   SMS_GATEWAY_URL: secureUrlSchema,
   SMS_GATEWAY_TOKEN: z.string('is not set').min(1, 'is not set'),
 });

@@ -155,6 +155,14 @@ describe('a recovery', () => {
     ]);
   });
 
+  test('tells it again when a rejected claim returns with a new photo', async () => {
+    const {holder, reviewer, casePath, call} = await claimHeldIdNumber();
+    await reviewer.submitForm(`${casePath}/reject`, {reason: '非本人'});
+    server.setTime('2027-01-20T10:00:00+08:00');
+    await call('uploadFacePhoto', {photo: await drawPortrait()});
+    expect((await holder.call('listReminders')).body.items).toHaveLength(2);
+  });
+
   test('shows the desk both face photos', async () => {
     const {reviewer, casePath} = await claimHeldIdNumber();
     expect((await reviewer.getPage(casePath)).text).toContain(
@@ -167,12 +175,39 @@ describe('a recovery', () => {
 
   test('closes the old account on approval, without moving its links', async () => {
     const {holder, reviewer, casePath, call} = await claimHeldIdNumber();
-    await reviewer.submitForm(`${casePath}/approve`);
+    const {text} = await reviewer.getPage(casePath);
+    const holderId = /name="holderId" value="(.+?)"/.exec(text)[1];
+    await reviewer.submitForm(`${casePath}/approve`, {holderId});
     expect((await holder.call('getHome')).status).toBe(401);
     expect((await call('getHome')).body).toMatchObject({
       user: {verification: 'verified'},
       vehicles: [],
     });
+  });
+});
+
+describe('of two pending claims to one ID number', () => {
+  async function approveFirstClaim() {
+    const first = await submitClaim();
+    const second = await submitClaim({idNumber: first.person.idNumber});
+    const reviewer = await signInReviewer(server);
+    await reviewer.submitForm(`${first.casePath}/approve`);
+    return {first, second, reviewer};
+  }
+
+  test('the approved one is told of the other', async () => {
+    const {first} = await approveFirstClaim();
+    expect((await first.call('listReminders')).body.items).toMatchObject([
+      {details: {notice: 'recovery_requested'}},
+      {details: {notice: 'identity_verified'}},
+    ]);
+  });
+
+  test('the other cannot be approved from a page that showed no recovery', async () => {
+    const {first, second, reviewer} = await approveFirstClaim();
+    const {status} = await reviewer.submitForm(`${second.casePath}/approve`);
+    expect(status).toBe(409);
+    expect((await first.call('getAccount')).body.verification).toBe('verified');
   });
 });
 

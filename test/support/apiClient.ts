@@ -23,6 +23,13 @@ function createBody({body, photo}: TestRequest) {
   return form;
 }
 
+export function buildEndpointPath(name: EndpointName, params = {}) {
+  const path = ENDPOINTS[name].path.replace(/:(\w+)/g, (_match, key) =>
+    encodeURIComponent(params[key].toWellFormed()),
+  );
+  return API_BASE_PATH + path;
+}
+
 /** Calls an endpoint, and throws if the response breaks the contract's schema. */
 export async function callEndpoint(
   origin: string,
@@ -30,11 +37,9 @@ export async function callEndpoint(
   request: TestRequest = {},
 ) {
   const endpoint = ENDPOINTS[name];
-  const path = endpoint.path.replace(/:(\w+)/g, (_match, key) =>
-    encodeURIComponent(request.params[key]),
-  );
+  const path = buildEndpointPath(name, request.params);
   const response = await fetch(
-    `${origin}${API_BASE_PATH}${path}?${new URLSearchParams(request.query)}`,
+    `${origin}${path}?${new URLSearchParams(request.query)}`,
     {
       method: endpoint.method.toUpperCase(),
       headers: {

@@ -8,6 +8,7 @@ import {
   type Endpoint,
   type EndpointName,
 } from '@lutong/contract';
+import {getClientAddress} from '../clientAddress';
 import {authenticateSession, type Session} from '../features/auth/sessions';
 import {runBusinessWrite} from '../features/common/businessWrite';
 import {
@@ -112,7 +113,7 @@ export async function runEndpoint(
   const runHandler = (scope: Context): Promise<unknown> =>
     (handler as UntypedHandler)(
       scope,
-      {...input, clientAddress: request.ip ?? ''},
+      {...input, clientAddress: getClientAddress(request)},
       services,
     ).then(result => (result === undefined ? {} : result));
   if (!endpoint.businessWrite || !account) {

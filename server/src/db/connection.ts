@@ -9,6 +9,8 @@ const STATEMENT_TIMEOUT_MS = 7000;
 const SOCKET_TIMEOUT_MS = 8000;
 // Below SOCKET_TIMEOUT_MS, so the pool closes idle connections first.
 const IDLE_TIMEOUT_MS = 5000;
+// By the system's default, a dead connection would block a job for two hours.
+const KEEPALIVE_DELAY_MS = 30_000;
 
 // The default parser builds a Date at local midnight, which shifts the day.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -46,5 +48,9 @@ export function createRequestPool(connectionString: string): Knex {
 
 /** For migrations, imports and jobs, whose statements can run for minutes. */
 export function createBatchPool(connectionString: string): Knex {
-  return createPool({connectionString, keepAlive: true});
+  return createPool({
+    connectionString,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+  });
 }

@@ -52,10 +52,15 @@ export const identityRouter = Router()
   })
   .post('/:id/approve', async (request, response) => {
     const {id} = parseOrRefuse(idParamsSchema, request.params);
-    await decideIdentityClaim(response.locals.context, id, {
+    const isDecided = await decideIdentityClaim(response.locals.context, id, {
       verification: 'verified',
+      holderId: String(request.body.holderId ?? ''),
     });
-    response.redirect(303, '/desk/identity?decided');
+    if (isDecided) {
+      response.redirect(303, '/desk/identity?decided');
+    } else {
+      renderPage(response.status(409), 'error', {status: 409});
+    }
   })
   .post('/:id/reject', async (request, response) => {
     const {id} = parseOrRefuse(idParamsSchema, request.params);

@@ -2,7 +2,7 @@ import path from 'node:path';
 import cookieParser from 'cookie-parser';
 import express, {Router, type ErrorRequestHandler} from 'express';
 import helmet from 'helmet';
-import {MAX_JSON_BODY_BYTES} from '@lutong/contract';
+import {parseFormBody} from '../api/requestBody';
 import type {Services} from '../features/common/context';
 import {Refusal, toRefusal} from '../features/common/refusal';
 import {applicationRouter} from './applicationPages';
@@ -26,6 +26,12 @@ const securityHeaders = helmet({
   },
 });
 
+/** The pages behind the sign-in, by path. */
+export const CASE_ROUTERS = {
+  '/identity': identityRouter,
+  '/applications': applicationRouter,
+};
+
 function createErrorPage({logger}: Services): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const {status} = toRefusal(error);
@@ -37,21 +43,21 @@ function createErrorPage({logger}: Services): ErrorRequestHandler {
 }
 
 export function createDeskRouter(services: Services): Router {
-  return Router()
-    .use(securityHeaders)
+  const router = Router()
+    .use(securityHeaders, cookieParser(), selectLanguage)
     .use('/assets', express.static(path.join(__dirname, 'assets')))
     .use((_request, response, next) => {
       response.set('cache-control', 'no-store');
       next();
     })
-    .use(cookieParser(), selectLanguage)
-    .use(express.urlencoded({limit: MAX_JSON_BODY_BYTES}))
-    .use(checkCsrfToken(services))
+    .use(parseFormBody, checkCsrfToken(services))
     .use(createSignInRouter(services))
     .use(requireStaff(services))
-    .get('/', (_request, response) => response.redirect('/desk/identity'))
-    .use('/identity', identityRouter)
-    .use('/applications', applicationRouter)
+    .get('/', (_request, response) => response.redirect('/desk/identity'));
+  for (const [section, caseRouter] of Object.entries(CASE_ROUTERS)) {
+    router.use(section, caseRouter);
+  }
+  return router
     .use(() => {
       throw new Refusal('not_found');
     })

@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {z} from 'zod';
 import {createTextSchema, MAX_IDENTIFIER_LENGTH} from '@lutong/contract';
+import {getClientAddress} from '../clientAddress';
 import {createContext, type Services} from '../features/common/context';
 import {parseOrRefuse} from '../features/common/refusal';
 import {signInStaff, signOutStaff} from '../features/staff/staffSessions';
@@ -22,7 +23,7 @@ export function createSignInRouter(services: Services): Router {
       const token = await signInStaff(
         createContext(services),
         credentials,
-        request.ip ?? '',
+        getClientAddress(request),
       );
       if (token === null) {
         renderPage(response.status(422), 'signIn', {

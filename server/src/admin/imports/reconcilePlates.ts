@@ -1,5 +1,6 @@
 import type {HoldEndReason} from '@lutong/contract';
 import {executeSql} from '../../db/sql';
+import {getAccountExistsSql} from '../../features/reminders/createReminder';
 import type {ImportContext} from './importKind';
 
 const SAME_VIN_SQL = 'candidate.vin = staging.vin';
@@ -28,7 +29,7 @@ async function endCandidates(
      select account.id, 'account_notice', account.id,
        jsonb_build_object('notice', 'plate_hold_ended', 'plateNumber', ended.number), :now
      from ended join accounts account using (person_id)
-     where account.verification = 'verified'`,
+     where account.verification = 'verified' and ${getAccountExistsSql('account.id')}`,
     {now, reason},
   );
 }

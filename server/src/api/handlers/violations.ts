@@ -11,7 +11,11 @@ import type {Handlers} from '../handlerTypes';
 
 export const violationHandlers = {
   async listViolations(context, {query}, services) {
-    if (query.after === undefined) {
+    // An unverified account only claims to be this person.
+    if (
+      query.after === undefined &&
+      context.account.verification === 'verified'
+    ) {
       await tryRefreshOrders(context, services, {
         person_id: context.account.personId,
       });
@@ -19,10 +23,12 @@ export const violationHandlers = {
     return listViolations(context, query);
   },
   async getViolation(context, {params}, services) {
-    await tryRefreshOrders(context, services, {
-      person_id: context.account.personId,
-      violation_id: params.id,
-    });
+    if (context.account.verification === 'verified') {
+      await tryRefreshOrders(context, services, {
+        person_id: context.account.personId,
+        violation_id: params.id,
+      });
+    }
     const row = await getVisibleViolation(context, params.id);
     return loadViolationDetail(context, row);
   },

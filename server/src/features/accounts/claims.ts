@@ -5,6 +5,7 @@ import type {AccountContext, Context} from '../common/context';
 import {Refusal} from '../common/refusal';
 import {runInTransaction} from '../common/transaction';
 import {acceptUpload, insertPhoto} from '../photos/photos';
+import {createReminder} from '../reminders/createReminder';
 import {toUser} from './profile';
 
 export function findVerifiedAccount(
@@ -14,6 +15,22 @@ export function findVerifiedAccount(
   return db<AccountRow>('accounts')
     .where({person_id: personId, verification: 'verified'})
     .first();
+}
+
+export async function notifyVerifiedHolder(
+  context: Context,
+  claimant: AccountRow,
+): Promise<void> {
+  const holder = await findVerifiedAccount(context, claimant.person_id);
+  if (holder) {
+    await createReminder(context, {
+      accountId: holder.id,
+      targetId: holder.id,
+      kind: 'account_notice',
+      details: {notice: 'recovery_requested'},
+      deduplicationKey: `recovery:${claimant.id}:${context.today}`,
+    });
+  }
 }
 
 export async function lockUnverifiedAccount(
@@ -62,6 +79,7 @@ export async function submitFacePhoto(
       transaction,
       context.account.id,
     );
+    await notifyVerifiedHolder(transaction, previous);
     const photoId = await insertPhoto(transaction, jpeg);
     return toUser(
       await replaceClaim(transaction, previous, {face_photo_id: photoId}),

@@ -9,7 +9,7 @@ import {readPhoto} from '../photos/photos';
 import {filterByRegions} from '../regions/regionFilter';
 import {createReminder} from '../reminders/createReminder';
 import {recordAuditEvent} from '../staff/audit';
-import {findVerifiedAccount} from './claims';
+import {findVerifiedAccount, notifyVerifiedHolder} from './claims';
 import {closeAccount} from './closeAccount';
 
 export interface IdentityCase {
@@ -20,8 +20,10 @@ export interface IdentityCase {
   verifiedAccount: AccountRow | undefined;
 }
 
+/** `holderId` is the verified account that the reviewer was shown, or empty. */
 export type IdentityDecision =
-  {verification: 'verified'} | {verification: 'rejected'; reason: string};
+  | {verification: 'verified'; holderId: string}
+  | {verification: 'rejected'; reason: string};
 
 function selectPendingClaims({
   db,
@@ -103,19 +105,48 @@ export async function viewFacePhoto(
   return readPhoto(context, photoId, 'full');
 }
 
+/** Closes the verified account, if any. Returns false unless that is `holderId`. */
+async function releaseIdNumber(
+  context: StaffContext,
+  personId: string,
+  holderId: string,
+): Promise<boolean> {
+  await acquireAdvisoryLock(context.db, `verify:${personId}`);
+  const holder = await findVerifiedAccount(context, personId);
+  if (holder?.id === holderId) {
+    await closeAccount(context, holderId);
+    return true;
+  }
+  return !holder;
+}
+
+/** An approval turns any other pending claim to the ID number into a recovery. */
+async function notifyOfOtherClaim(
+  context: StaffContext,
+  personId: string,
+): Promise<void> {
+  const otherClaim = await context
+    .db<AccountRow>('accounts')
+    .where({person_id: personId, verification: 'pending_verification'})
+    .first();
+  if (otherClaim) {
+    await notifyVerifiedHolder(context, otherClaim);
+  }
+}
+
+/** Returns false, deciding nothing, rather than close an account that the reviewer did not see. */
 export function decideIdentityClaim(
   context: StaffContext,
   claimId: string,
   decision: IdentityDecision,
-): Promise<void> {
+): Promise<boolean> {
   return runInTransaction(context, async transaction => {
     const claim = await getPendingClaim(transaction, claimId);
-    if (decision.verification === 'verified') {
-      await acquireAdvisoryLock(transaction.db, `verify:${claim.person_id}`);
-      const holder = await findVerifiedAccount(transaction, claim.person_id);
-      if (holder) {
-        await closeAccount(transaction, holder.id);
-      }
+    if (
+      decision.verification === 'verified' &&
+      !(await releaseIdNumber(transaction, claim.person_id, decision.holderId))
+    ) {
+      return false;
     }
     await transaction
       .db('accounts')
@@ -132,5 +163,9 @@ export function decideIdentityClaim(
       kind: 'account_notice',
       details: {notice: outcome},
     });
+    if (decision.verification === 'verified') {
+      await notifyOfOtherClaim(transaction, claim.person_id);
+    }
+    return true;
   });
 }

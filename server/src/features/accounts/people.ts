@@ -11,7 +11,7 @@ export async function savePerson(
   await db('people')
     .insert({id, sealed_id_number: secrets.sealText(idNumber)})
     .onConflict('id')
-    .merge();
+    .merge(['id']);
   return id;
 }
 

@@ -6,10 +6,9 @@ import type {Context} from '../common/context';
 import {consumeRateLimit} from '../common/rateLimits';
 import {Refusal} from '../common/refusal';
 import {runInTransaction} from '../common/transaction';
-import {createReminder} from '../reminders/createReminder';
 import {
-  findVerifiedAccount,
   lockUnverifiedAccount,
+  notifyVerifiedHolder,
   replaceClaim,
 } from './claims';
 import {deletePersonIfUnreferenced, savePerson} from './people';
@@ -44,10 +43,9 @@ async function createAccount(
 
 async function correctIdentity(
   context: Context,
-  accountId: string,
+  previous: AccountRow,
   identity: Identity,
 ): Promise<AccountRow> {
-  const previous = await lockUnverifiedAccount(context, accountId);
   const isRetry =
     previous.verification === 'pending_verification' &&
     previous.name === identity.name &&
@@ -56,7 +54,7 @@ async function correctIdentity(
   if (isRetry) {
     return previous;
   }
-  await consumeRateLimit(context, 'identityClaimsPerAccount', accountId);
+  await consumeRateLimit(context, 'identityClaimsPerAccount', previous.id);
   const account = await replaceClaim(context, previous, {
     ...identity,
     face_photo_id: null,
@@ -65,20 +63,9 @@ async function correctIdentity(
   return account;
 }
 
-async function notifyVerifiedHolder(
-  context: Context,
-  claimant: AccountRow,
-): Promise<void> {
-  const holder = await findVerifiedAccount(context, claimant.person_id);
-  if (holder) {
-    await createReminder(context, {
-      accountId: holder.id,
-      targetId: holder.id,
-      kind: 'account_notice',
-      details: {notice: 'recovery_requested'},
-      deduplicationKey: `recovery:${claimant.id}:${context.today}`,
-    });
-  }
+/** Serialises the registrations and sign-ins of `phone`. */
+export function lockPhoneNumber({db}: Context, phone: string): Promise<void> {
+  return acquireAdvisoryLock(db, `register:${phone}`);
 }
 
 /** The response is the same whether or not another account holds the ID number. */
@@ -91,7 +78,7 @@ export function registerAccount(
     throw new Refusal('phone_not_confirmed');
   }
   return runInTransaction(context, async transaction => {
-    await acquireAdvisoryLock(transaction.db, `register:${phone}`);
+    await lockPhoneNumber(transaction, phone);
     // Read again under the lock: a concurrent request may have registered.
     const session = await transaction
       .db('sessions')
@@ -100,14 +87,18 @@ export function registerAccount(
     if (!session) {
       throw new Refusal('session_expired');
     }
+    // The account is locked before the person, as a decision locks them.
+    const previous =
+      session.account_id &&
+      (await lockUnverifiedAccount(transaction, session.account_id));
     const identity: Identity = {
       name: registration.name,
       person_id: await savePerson(transaction, registration.idNumber),
       id_number_masked: maskIdNumber(registration.idNumber),
       home_region: registration.homeRegion,
     };
-    const account = session.account_id
-      ? await correctIdentity(transaction, session.account_id, identity)
+    const account = previous
+      ? await correctIdentity(transaction, previous, identity)
       : await createAccount(transaction, identity);
     await notifyVerifiedHolder(transaction, account);
     return toUser(account);

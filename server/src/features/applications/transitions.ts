@@ -6,6 +6,7 @@ import type {ApplicationRow} from '../../db/rows/applications';
 import {getOnlyRow, queryRows} from '../../db/sql';
 import type {Context} from '../common/context';
 import {Refusal} from '../common/refusal';
+import {getAccountExistsSql} from '../reminders/createReminder';
 
 type TransitionColumns = Partial<
   Pick<ApplicationRow, 'reviewer_id' | 'reject_reason' | 'closure_cause'>
@@ -36,8 +37,7 @@ export async function transitionApplications(
        select account.id, 'application_update', changed.id,
          jsonb_build_object('applicationKind', kind, 'state', state), :now
        from changed join accounts account using (person_id)
-       where account.verification = 'verified'
-       for key share of account
+       where account.verification = 'verified' and ${getAccountExistsSql('account.id')}
      )
      select count(*)::integer from changed`,
     {

@@ -7,6 +7,7 @@ import {
 import type {AccountRow} from '../../db/rows/accounts';
 import {closeAccount} from '../accounts/closeAccount';
 import {toUser} from '../accounts/profile';
+import {lockPhoneNumber} from '../accounts/registration';
 import type {Context} from '../common/context';
 import {Refusal} from '../common/refusal';
 import {runInTransaction} from '../common/transaction';
@@ -68,6 +69,7 @@ export function signInWithCode(
   const {phone, code} = verification;
   return runInTransaction(context, async transaction => {
     await checkSignInCode(transaction, phone, code);
+    await lockPhoneNumber(transaction, phone);
     const account = await findAccountToOpen(transaction, verification);
     await invalidateSignInCode(transaction, phone);
     await transaction

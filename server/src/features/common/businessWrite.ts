@@ -17,7 +17,10 @@ interface StoredWrite {
 }
 
 /** Serialises an account's writes, and fails if it was closed meanwhile. */
-async function lockAccount({db, account}: AccountContext): Promise<void> {
+export async function lockAccount({
+  db,
+  account,
+}: AccountContext): Promise<void> {
   const row = await db('accounts')
     .where({id: account.id})
     .forNoKeyUpdate()

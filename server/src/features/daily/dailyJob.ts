@@ -10,10 +10,11 @@ import {deleteExpiredRows, deleteUnattachedPhotos} from './cleanUp';
 
 /** Each step is safe to repeat, commits by itself, and returns its row count. */
 const DAILY_STEPS: Record<string, (context: Context) => Promise<number>> = {
+  // First, because an export could miss rows whose updated_at is minutes old.
+  expiredPlates: expireCandidates,
   vehicleReminders: remindVehicleDates,
   licenceReminders: remindUndeferredLicenceDates,
   deferredLicenceReminders: remindDeferredLicenceDates,
-  expiredPlates: expireCandidates,
   deletedPhotos: deleteUnattachedPhotos,
   deletedExpiredRows: deleteExpiredRows,
 };

@@ -17,6 +17,8 @@ async function findOwnLicence(
     secrets.getPersonId(link.number) === account.personId;
   const licence = await db<LicenceRow>('licences')
     .where({person_id: account.personId})
+    // Waits for an import that is changing the points.
+    .forShare()
     .first();
   if (!licence || !isOwnNumber) {
     return 'licence_not_owned';

@@ -2,6 +2,7 @@ import type {Knex} from 'knex';
 import {HIGH_POINTS_THRESHOLD, MAX_LICENCE_POINTS} from '@lutong/contract';
 import {executeSql} from '../../db/sql';
 import type {Context} from '../common/context';
+import {getAccountExistsSql} from '../reminders/createReminder';
 
 /** The points of `licence`: the registry's, plus those taken here since its `as_of`. */
 export const LICENCE_POINTS_SQL = `
@@ -32,7 +33,8 @@ export async function notifyHighPoints(
      )
      insert into reminders (account_id, kind, target_id, details, created_at)
      select account_id, 'points_high', licence_id, jsonb_build_object('pointsUsed', points), :now
-     from changed where points >= :threshold and points > last_points_used`,
+     from changed where points >= :threshold and points > last_points_used
+       and ${getAccountExistsSql('account_id')}`,
     {currentPoints, now, threshold: HIGH_POINTS_THRESHOLD},
   );
 }

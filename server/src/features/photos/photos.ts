@@ -1,8 +1,10 @@
 import type {PhotoContent, PhotoSize} from '@lutong/contract';
 import {getOnlyRow} from '../../db/sql';
+import {lockAccount} from '../common/businessWrite';
 import type {AccountContext, Context} from '../common/context';
 import {consumeRateLimit} from '../common/rateLimits';
 import {requireFound} from '../common/refusal';
+import {runInTransaction} from '../common/transaction';
 import {resizeJpeg, sanitizeJpeg} from './jpeg';
 
 const THUMBNAIL_EDGE_PIXELS = 320;
@@ -61,7 +63,10 @@ export async function saveAttachment(
   upload: Buffer,
 ): Promise<{id: string}> {
   const jpeg = await acceptUpload(context, upload);
-  return {id: await insertPhoto(context, jpeg, context.account.personId)};
+  return runInTransaction(context, async transaction => {
+    await lockAccount(transaction);
+    return {id: await insertPhoto(transaction, jpeg, context.account.personId)};
+  });
 }
 
 export async function getAttachment(

@@ -1,4 +1,5 @@
 import type {ReminderContent} from '@lutong/contract';
+import {executeSql} from '../../db/sql';
 import type {Context} from '../common/context';
 
 type NewReminder = ReminderContent & {
@@ -8,19 +9,30 @@ type NewReminder = ReminderContent & {
   deduplicationKey?: string;
 };
 
+/**
+ * A condition for every insert into `reminders`. It skips an account that is
+ * being deleted, whose foreign key would otherwise fail the whole transaction.
+ */
+export function getAccountExistsSql(accountIdSql: string): string {
+  return `exists (
+    select from accounts recipient where recipient.id = ${accountIdSql} for key share)`;
+}
+
 export async function createReminder(
   {db, now}: Context,
-  reminder: NewReminder,
+  {details, ...reminder}: NewReminder,
 ): Promise<void> {
-  await db('reminders')
-    .insert({
-      account_id: reminder.accountId,
-      target_id: reminder.targetId,
-      kind: reminder.kind,
-      details: reminder.details,
-      deduplication_key: reminder.deduplicationKey,
-      created_at: now,
-    })
-    .onConflict()
-    .ignore();
+  await executeSql(
+    db,
+    `insert into reminders (account_id, target_id, kind, details, deduplication_key, created_at)
+     select :accountId, :targetId, :kind, :details, :deduplicationKey, :now
+     where ${getAccountExistsSql(':accountId')}
+     on conflict do nothing`,
+    {
+      deduplicationKey: null,
+      ...reminder,
+      details: JSON.stringify(details),
+      now,
+    },
+  );
 }

@@ -7,6 +7,7 @@ import {
   toLicence,
   type LicenceRecordRow,
 } from '../licence/licenceRecord';
+import {getAccountExistsSql} from './createReminder';
 
 const FINAL_REMINDER_DAYS = 7;
 const BATCH_SIZE = 5000;
@@ -29,8 +30,7 @@ function insertDateReminders(
        concat_ws(':', kind, target_id, due_date, due_date <= :finalWindowEnd), :now
      from (${deadlinesSql}) deadline
      where due_date between :today and :firstWindowEnd
-       -- Skips an account that is being deleted, instead of failing on its foreign key.
-       and exists (select from accounts where id = account_id for key share)
+       and ${getAccountExistsSql('account_id')}
      on conflict do nothing`,
     {
       ...bindings,

@@ -35,7 +35,9 @@ export async function handleViolation(
 ): Promise<Violation> {
   const {db, now, account} = context;
   await getVisibleViolation(context, violationId);
-  const violation = await lockViolation(context, violationId);
+  await lockViolation(context, violationId);
+  // Read again under the lock: an import may have moved it to another vehicle.
+  const violation = await getVisibleViolation(context, violationId);
   await requireFeatureEnabled(context, 'violations', violation.region);
 
   const licence = await lockLinkedLicence(context);

@@ -8,6 +8,7 @@ import {
 } from '@lutong/contract';
 import {executeSql} from '../../../db/sql';
 import {closeObsoleteApplications} from '../../../features/applications/closure';
+import {getAccountExistsSql} from '../../../features/reminders/createReminder';
 import {
   createChoiceCell,
   createIdentifierCell,
@@ -83,7 +84,7 @@ async function endSellerLinks({db, now}: ImportContext): Promise<void> {
      insert into reminders (account_id, kind, target_id, details, created_at)
      select account_id, 'account_notice', account_id,
        jsonb_build_object('notice', 'vehicle_transferred', 'plateNumber', plate_number), :now
-     from ended`,
+     from ended where ${getAccountExistsSql('account_id')}`,
     {now},
   );
 }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {vinSchema, type ViolationState} from '@lutong/contract';
 import {executeSql} from '../../../db/sql';
+import {getAccountExistsSql} from '../../../features/reminders/createReminder';
 import {OCCURRED_UNDER_OWNER_SQL} from '../../../features/violations/visibleViolations';
 import {
   codeCell,
@@ -90,6 +91,7 @@ async function announceViolations({db, now}: ImportContext): Promise<void> {
      join vehicles vehicle on vehicle.id = violation.vehicle_id
      join vehicle_links link on link.vehicle_id = vehicle.id
      where staging.is_announced and ${OCCURRED_UNDER_OWNER_SQL}
+       and ${getAccountExistsSql('link.account_id')}
      order by violation.occurred_at`,
     {now},
   );
