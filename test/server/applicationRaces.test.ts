@@ -5,6 +5,7 @@ import {
   reviewAtDesk,
 } from '../support/applicationFactories';
 import {createReviewer} from '../support/factories';
+import {runBehindLocks} from './support/locks';
 import {setUpServer} from './support/setUpServer';
 
 const server = setUpServer();
@@ -17,31 +18,19 @@ async function createStaffContext() {
   };
 }
 
-async function countBlockedQueries() {
-  const {rows} = await server.db.raw(
-    `select count(*)::integer from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rows[0].count;
-}
-
 /** Holds the application's row until every operation waits, so that they do overlap. */
-async function raceOperations({id}, operations) {
-  const transaction = await server.db.transaction();
-  await transaction('applications').where({id}).forUpdate();
-  const outcomes = [];
-  for (const operation of operations) {
-    outcomes.push(
-      operation().then(
-        () => 'applied',
-        refusal => refusal.body.code,
-      ),
-    );
-    while ((await countBlockedQueries()) < outcomes.length) {
-      await new Promise(resolve => setTimeout(resolve, 5));
-    }
-  }
-  await transaction.commit();
-  return Promise.all(outcomes);
+function raceOperations({id}, operations) {
+  return runBehindLocks(
+    server,
+    ({db}) => db('applications').where({id}).forUpdate(),
+    operations.map(
+      operation => () =>
+        operation().then(
+          () => 'applied',
+          refusal => refusal.body.code,
+        ),
+    ),
+  );
 }
 
 test.each([
