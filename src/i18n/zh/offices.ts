@@ -4,9 +4,9 @@ export const offices: typeof en.offices = {
   title: '办事网点',
   details: '详情',
   detailsOf: '{{name}}详情',
-  lastOpenDay: '{{dueDate}}到期，最晚可于{{day}}办理',
+  lastOpenDay: '{{dueDate}}到期，最晚{{day}}办理',
   noOpenDay: '{{dueDate}}到期前不再办公',
-  provinceFallback: '{{city}}未找到相关网点，以下为{{province}}其他网点。',
+  provinceFallback: '{{city}}未找到相关网点，已扩大至{{province}}。',
   formats: {
     day: 'M月D日（ddd）',
     dayWithYear: 'YYYY年M月D日（ddd）',

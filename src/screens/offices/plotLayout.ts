@@ -1,5 +1,6 @@
-import {getDistanceMeters, type Coordinates} from '@lutong/contract';
+import type {Coordinates} from '@lutong/contract';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
+import {hasNearbyOffice} from './officeOrder';
 import {
   fitProjection,
   PLOT_PADDING,
@@ -10,11 +11,10 @@ import {
 
 /** As many touch targets as fit the plot of a 320-point phone without overlap. */
 export const MAX_MARKER_COUNT = 6;
-export const MAX_PLOT_RADIUS_METERS = 80_000;
 export const COMPASS_SIZE = {width: 36, height: 48};
 export const MARKER_SIZE = {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
 export const NAME_LABEL_SIZE = {width: 76, height: 34};
-export const RING_LABEL_SIZE = {width: 52, height: 20};
+export const RING_LABEL_SIZE = {width: 58, height: 20};
 
 // A marker's disc is smaller than its touch target, which leaves the dot clear.
 const USER_SIZE = {width: 12, height: 12};
@@ -133,9 +133,7 @@ export function layOutPlot(
   if (!firstOffice || Math.min(size.width, size.height) <= 2 * PLOT_PADDING) {
     return undefined;
   }
-  const isUserShown =
-    userPosition &&
-    getDistanceMeters(userPosition, firstOffice) < MAX_PLOT_RADIUS_METERS;
+  const isUserShown = userPosition && hasNearbyOffice(offices, userPosition);
   const origin = isUserShown ? userPosition : firstOffice;
   const plot = {...size, ...fitProjection(origin, offices, size)};
   const user = isUserShown ? plot.projectPoint(origin) : undefined;

@@ -4,7 +4,9 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {getDistanceMeters} from '@lutong/contract';
 import {useDevice} from '../../context/device';
 import type {OfficeEntry} from './officeOrder';
-import {MAX_MARKER_COUNT, MAX_PLOT_RADIUS_METERS} from './plotLayout';
+import {MAX_MARKER_COUNT} from './plotLayout';
+
+const MAX_GROUP_RADIUS_METERS = 150_000;
 
 export interface OfficeSelection {
   listRef: RefObject<FlashListRef<OfficeEntry> | null>;
@@ -25,7 +27,8 @@ function groupEntries(entries: OfficeEntry[]): OfficeEntry[][] {
       group &&
       group.length < MAX_MARKER_COUNT &&
       !entry.headingRegion &&
-      getDistanceMeters(group[0].office, entry.office) < MAX_PLOT_RADIUS_METERS;
+      getDistanceMeters(group[0].office, entry.office) <
+        MAX_GROUP_RADIUS_METERS;
     if (fitsGroup) {
       group.push(entry);
     } else {
