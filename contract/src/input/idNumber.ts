@@ -1,4 +1,4 @@
-import {getBeijingDate, type IsoDate} from '../common/dates';
+import {getBeijingDayStart} from '../common/dates';
 import {isoDateSchema} from '../common/schemas';
 import {findProvince} from '../regions/provinces';
 import {createIdentifierSchema, type ParseResult} from './identifier';
@@ -18,7 +18,7 @@ export function appendIdCheckCharacter(firstDigits: string): string {
   return firstDigits + CHECK_CHARACTERS[sum % 11];
 }
 
-function parseIdNumber(compact: string, today: IsoDate): ParseResult {
+function parseIdNumber(compact: string): ParseResult {
   const value = /^\d{15}$/.test(compact)
     ? appendIdCheckCharacter(`${compact.slice(0, 6)}19${compact.slice(6)}`)
     : compact.replace(/[×✕ⅩΧХ]$/, 'X');
@@ -32,7 +32,10 @@ function parseIdNumber(compact: string, today: IsoDate): ParseResult {
     return {error: 'id_province'};
   }
   const birthDate = `${value.slice(6, 10)}-${value.slice(10, 12)}-${value.slice(12, 14)}`;
-  if (birthDate > today || !isoDateSchema.safeParse(birthDate).success) {
+  if (
+    !isoDateSchema.safeParse(birthDate).success ||
+    getBeijingDayStart(birthDate).getTime() > Date.now()
+  ) {
     return {error: 'id_birth_date'};
   }
   return appendIdCheckCharacter(value.slice(0, 17)) === value
@@ -40,9 +43,7 @@ function parseIdNumber(compact: string, today: IsoDate): ParseResult {
     : {error: 'id_checksum'};
 }
 
-export const idNumberSchema = createIdentifierSchema(compact =>
-  parseIdNumber(compact, getBeijingDate(Date.now())),
-);
+export const idNumberSchema = createIdentifierSchema(parseIdNumber);
 
 /** Hides the county and the date of birth. */
 export function maskIdNumber(idNumber: string): string {

@@ -5,10 +5,14 @@ import {removeInvisibleCharacters, toHalfWidth} from './text';
 
 export type ParseResult = {value: string} | {error: InputErrorCode};
 
+const ALREADY_COMPACT = /^[\dA-Z\u4e00-\u9fff]*$/;
 const SEPARATORS = /[\s·•・･‧∙⋅.。\-\u2010-\u2015−\u200c-\u200d]/g;
 
 /** Upper-case and half-width, without separators or invisible characters. */
 export function compactIdentifier(input: string): string {
+  if (ALREADY_COMPACT.test(input)) {
+    return input;
+  }
   return toHalfWidth(removeInvisibleCharacters(input))
     .replace(SEPARATORS, '')
     .toUpperCase();

@@ -25,14 +25,25 @@ const DATE_WITH_TIME =
 const ABSENT_DATE =
   /^(|-|—|长期|长期有效|无|不需要|long[- ]?term|not required)$/i;
 
+// A million rows repeat a few thousand dates, and parsing one is slow.
+const MAX_CACHED_DATE_COUNT = 50_000;
+const dateCache = new Map<string, IsoDate>();
+
 export function rejectCell(context: z.RefinementCtx, cause: string): never {
   context.addIssue({code: 'custom', message: cause});
   return z.NEVER;
 }
 
 function parseDate(cell: string, context: z.RefinementCtx): IsoDate {
+  const cachedDate = dateCache.get(cell);
+  if (cachedDate) {
+    return cachedDate;
+  }
   const result = dateTextSchema.safeParse(cell.replace(MIDNIGHT_SUFFIX, ''));
   if (result.success) {
+    if (dateCache.size < MAX_CACHED_DATE_COUNT) {
+      dateCache.set(cell, result.data);
+    }
     return result.data;
   }
   if (YEAR_LAST_DATE.test(toHalfWidth(cell))) {

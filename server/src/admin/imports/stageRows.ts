@@ -3,6 +3,7 @@ import {pipeline} from 'node:stream/promises';
 import {CsvError, parse} from 'csv-parse';
 import type {Client} from 'pg';
 import {from as copyFrom} from 'pg-copy-streams';
+import {z} from 'zod';
 import {INPUT_ERROR_MESSAGES, type InputErrorCode} from '@lutong/contract';
 import {OperatorError} from '../../operatorError';
 import {CSV_OPTIONS, findHeader, type Header} from './header';
@@ -16,11 +17,15 @@ import {
 
 const COPY_CHUNK_LENGTH = 64 * 1024;
 const PROGRESS_INTERVAL_ROWS = 100_000;
+// COPY reads an unquoted empty value as null.
+const NEEDS_QUOTES = /^$|[",\r\n]/;
 
 function formatCopyValue(value: StagedValue | undefined): string {
-  return value === null || value === undefined
-    ? ''
-    : `"${String(value).replaceAll('"', '""')}"`;
+  if (value === null || value === undefined) {
+    return '';
+  }
+  const text = String(value);
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
 /** Returns a parser that appends to `errors` and returns undefined for an invalid row. */
@@ -33,6 +38,7 @@ function createRowParser(
     column => [column, header.columns.indexOf(column)] as const,
   );
   const columnCount = header.columns.length;
+  const rowSchema = z.compile(kind.rowSchema);
 
   return (cells, rowNumber) => {
     if (cells.slice(columnCount).some(cell => cell.trim() !== '')) {
@@ -48,7 +54,7 @@ function createRowParser(
     for (const [column, index] of cellIndexes) {
       input[column] = cells[index]?.trim() ?? '';
     }
-    const result = kind.rowSchema.safeParse(input);
+    const result = rowSchema.safeParse(input);
     for (const {path, message} of result.error?.issues ?? []) {
       const cause = INPUT_ERROR_MESSAGES[message as InputErrorCode] ?? message;
       errors.push({rowNumber, column: String(path[0]), cause});

@@ -7,6 +7,7 @@ import {
   hkdfSync,
   randomBytes,
   timingSafeEqual,
+  type Hmac,
   type KeyObject,
 } from 'node:crypto';
 
@@ -34,23 +35,26 @@ function deriveKey(secretKey: string, purpose: string): KeyObject {
   );
 }
 
+/** Uses the first 32 digits of `hex`. */
+export function formatUuid(hex: string): string {
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20, 32)}`;
+}
+
 export function createSecrets(secretKey: string): Secrets {
   const hashKey = deriveKey(secretKey, 'hash');
   const sealKey = deriveKey(secretKey, 'seal');
 
-  function computeHash(purpose: string, value: string): Buffer {
-    return createHmac('sha256', hashKey).update(`${purpose}:${value}`).digest();
+  function startHmac(purpose: string, value: string): Hmac {
+    return createHmac('sha256', hashKey).update(`${purpose}:${value}`);
   }
 
   function computeId(purpose: string, value: string): string {
-    return computeHash(purpose, value)
-      .toString('hex', 0, 16)
-      .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+    return formatUuid(startHmac(purpose, value).digest('hex'));
   }
 
   return {
-    keyFingerprint: computeHash('fingerprint', '').toString('hex'),
-    computeHash,
+    keyFingerprint: startHmac('fingerprint', '').digest('hex'),
+    computeHash: (purpose, value) => startHmac(purpose, value).digest(),
     computeId,
     getPersonId: idNumber => computeId('person', idNumber),
     sealText(text) {
