@@ -54,7 +54,10 @@ create table accounts (
 create index on accounts (person_id);
 create unique index accounts_one_verified_per_person on accounts (person_id)
   where verification = 'verified';
-create index accounts_identity_queue on accounts (claim_submitted_at)
+create index accounts_region_queue on accounts (home_region, claim_submitted_at, id)
+  where verification = 'pending_verification' and face_photo_id is not null;
+create index accounts_province_queue
+  on accounts ((left(home_region, 2) || '0000'), claim_submitted_at, id) include (home_region)
   where verification = 'pending_verification' and face_photo_id is not null;
 
 create table sessions (

@@ -26,18 +26,24 @@ create table applications (
   closure_cause text,
   history jsonb not null,
   submitted_at timestamptz not null,
-  updated_at timestamptz not null
+  updated_at timestamptz not null,
+  -- The desk queue of an open application. Replacements have no due date and sort last.
+  queue text generated always as (case
+    when state not in ('submitted', 'under_review', 'approved') then null
+    when due_date is not null then 'deferrals'
+    when state = 'approved' then 'issuing'
+    else 'replacements'
+  end) stored,
+  queue_date date generated always as (coalesce(due_date, 'infinity')) stored
 );
 create index on applications (person_id, sequence);
 create index on applications (updated_at);
 create unique index on applications (person_id, draft_id) where draft_id is not null;
 create unique index applications_one_open on applications (target_id, kind)
   where state in ('submitted', 'under_review', 'approved');
-create index applications_queue on applications (coalesce(due_date, 'infinity'), sequence)
-  where state in ('submitted', 'under_review', 'approved');
--- For a reviewer whose regions hold few of the open applications.
-create index on applications (region)
-  where state in ('submitted', 'under_review', 'approved');
-create index on applications ((left(region, 2) || '0000'))
-  where state in ('submitted', 'under_review', 'approved');
+create index applications_region_queue on applications (region, queue, queue_date, sequence)
+  where queue is not null;
+create index applications_province_queue
+  on applications ((left(region, 2) || '0000'), queue, queue_date, sequence) include (region)
+  where queue is not null;
 `;

@@ -9,6 +9,7 @@ import {readPhoto} from '../photos/photos';
 import {filterByRegions} from '../regions/regionFilter';
 import {createReminder} from '../reminders/createReminder';
 import {recordAuditEvent} from '../staff/audit';
+import {selectQueueHeads} from '../staff/queueHeads';
 import {findVerifiedAccount, notifyVerifiedHolder} from './claims';
 import {closeAccount} from './closeAccount';
 
@@ -27,12 +28,10 @@ export type IdentityDecision =
 
 function selectPendingClaims({
   db,
-  staff,
 }: StaffContext): Knex.QueryBuilder<AccountRow, AccountRow[]> {
   return db<AccountRow, AccountRow[]>('accounts')
     .where({verification: 'pending_verification'})
-    .whereNotNull('face_photo_id')
-    .where(filterByRegions('home_region', staff.regions));
+    .whereNotNull('face_photo_id');
 }
 
 /** A claim's id is that of its face photo. */
@@ -42,6 +41,7 @@ async function getPendingClaim(
 ): Promise<AccountRow> {
   const [claim] = await selectPendingClaims(context)
     .where({face_photo_id: claimId})
+    .where(filterByRegions('home_region', context.staff.regions))
     .forUpdate();
   return requireFound(claim);
 }
@@ -49,8 +49,13 @@ async function getPendingClaim(
 export function listPendingClaims(
   context: StaffContext,
 ): Promise<AccountRow[]> {
-  return selectPendingClaims(context)
-    .orderBy('claim_submitted_at')
+  const sortColumns = ['claim_submitted_at', 'id'];
+  const queues = [selectPendingClaims(context)];
+  const heads = selectQueueHeads(context, queues, 'home_region', sortColumns);
+  return context
+    .db<AccountRow>('accounts')
+    .whereIn(sortColumns, heads)
+    .orderBy(sortColumns)
     .limit(PAGE_SIZE);
 }
 

@@ -1,32 +1,21 @@
-import {OPEN_APPLICATION_STATES, type Page} from '@lutong/contract';
+import type {Page} from '@lutong/contract';
 import type {StaffContext} from '../common/context';
 import {readPage} from '../common/paging';
 import {requireFound} from '../common/refusal';
 import {filterByRegions} from '../regions/regionFilter';
+import {selectQueueHeads} from '../staff/queueHeads';
 import {
   selectApplications,
   type ApplicationQuery,
   type ApplicationWithOffice,
 } from './ownApplications';
 
-/** Matches the index `applications_queue`. Replacements have no due date and sort last. */
-const QUEUE_DATE_SQL = `coalesce(due_date, 'infinity')`;
-const QUEUE_ORDER_SQL = `${QUEUE_DATE_SQL}, sequence`;
+const SORT_COLUMNS = ['queue_date', 'sequence'];
 
-export const QUEUE_FILTERS = [
-  'all',
-  'deferrals',
-  'replacements',
-  'issuing',
-] as const;
+/** The values of the generated column `queue`. */
+const QUEUES = ['deferrals', 'replacements', 'issuing'] as const;
+export const QUEUE_FILTERS = ['all', ...QUEUES] as const;
 type QueueFilter = (typeof QUEUE_FILTERS)[number];
-
-const FILTER_SQL: Record<QueueFilter, string> = {
-  all: 'true',
-  deferrals: `${QUEUE_DATE_SQL} < 'infinity'`,
-  replacements: `${QUEUE_DATE_SQL} = 'infinity' and state <> 'approved'`,
-  issuing: `${QUEUE_DATE_SQL} = 'infinity' and state = 'approved'`,
-};
 
 function selectRegionApplications(context: StaffContext): ApplicationQuery {
   return selectApplications(context).where(
@@ -39,17 +28,23 @@ export function listOpenCases(
   filter: QueueFilter,
   after: string | undefined,
 ): Promise<Page<ApplicationWithOffice>> {
-  const query = selectRegionApplications(context)
-    .whereIn('state', OPEN_APPLICATION_STATES)
-    .whereRaw(FILTER_SQL[filter])
-    .orderByRaw(QUEUE_ORDER_SQL);
+  const {db} = context;
+  const candidates = db('applications');
   if (after) {
-    query.whereRaw(
-      `(${QUEUE_ORDER_SQL}) > (select ${QUEUE_ORDER_SQL} from applications where sequence = ?)`,
-      [after],
-    );
+    candidates.whereRaw('(??) > ?', [
+      SORT_COLUMNS,
+      db('applications').where({sequence: after}).select(SORT_COLUMNS),
+    ]);
   }
-  return readPage(query);
+  const queues = (filter === 'all' ? QUEUES : [filter]).map(queue =>
+    candidates.clone().where({queue}),
+  );
+  const heads = selectQueueHeads(context, queues, 'region', SORT_COLUMNS);
+  return readPage(
+    selectApplications(context)
+      .whereIn(SORT_COLUMNS, heads)
+      .orderBy(SORT_COLUMNS),
+  );
 }
 
 /** Refuses an application outside the reviewer's regions. */
