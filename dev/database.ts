@@ -79,6 +79,7 @@ function listTableNames(databaseUrl: string): Promise<string[] | null> {
 /** Creates, marks and migrates the database. It refuses one that holds other data. */
 export async function openDevServices(
   databaseUrl = getDatabaseUrl(),
+  secretKey = process.env.SECRET_KEY ?? DEFAULT_SECRET_KEY,
 ): Promise<CoreServices> {
   const tableNames = await listTableNames(databaseUrl);
   if (tableNames === null) {
@@ -88,7 +89,7 @@ export async function openDevServices(
       "DATABASE_URL names a database that holds another program's tables. Name a new or empty one.",
     );
   }
-  const secrets = createSecrets(process.env.SECRET_KEY ?? DEFAULT_SECRET_KEY);
+  const secrets = createSecrets(secretKey);
   const db = await openDatabase(databaseUrl, {
     environment: 'development',
     keyFingerprint: secrets.keyFingerprint,

@@ -1,6 +1,6 @@
 import {AppState} from 'react-native';
 import {act, screen} from '@testing-library/react-native';
-import {LICENCE, VEHICLE} from './support/records';
+import {LICENCE, VEHICLE, VIOLATION} from './support/records';
 import {
   advanceTime,
   confirmDialog,
@@ -8,24 +8,6 @@ import {
   pressButton,
   pressByRole,
 } from './support/renderApp';
-
-const VIOLATION = {
-  id: '00000000-0000-4000-8000-000000000031',
-  vehicleId: VEHICLE.id,
-  plateNumber: VEHICLE.plateNumber,
-  occurredAt: '2027-01-05T00:42:00.000Z',
-  place: '学院桥东',
-  region: '110000',
-  code: '1352',
-  description: '超速行驶',
-  fine: 200,
-  points: 3,
-  evidencePhotos: [],
-  state: 'unhandled',
-  driverLicenceId: null,
-  paymentRef: null,
-  paymentStatus: null,
-};
 
 async function openViolation(changes = {}, licence = LICENCE) {
   const violation = {...VIOLATION, ...changes};

@@ -9,7 +9,7 @@ import {createBatchPool} from '../../server/src/db/connection';
 import {openDatabase} from '../../server/src/db/openDatabase';
 import {callEndpoint} from '../support/apiClient';
 import {startChildServer} from '../support/childServer';
-import {createThrowawayDatabaseUrl} from '../support/testServer';
+import {createThrowawayDatabaseUrl, SECRET_KEY} from '../support/testServer';
 import {createDeskClient} from './support/deskClient';
 import {setUpServer} from './support/setUpServer';
 
@@ -19,7 +19,7 @@ const databaseUrl = createThrowawayDatabaseUrl();
 afterEach(() => dropDatabase(databaseUrl));
 
 async function runAdmin(...args: string[]) {
-  const env = {...process.env, DATABASE_URL: server.databaseUrl};
+  const env = {...process.env, DATABASE_URL: server.databaseUrl, SECRET_KEY};
   const {stdout} = await promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', 'dev/admin.ts', ...args],

@@ -12,6 +12,7 @@ interface TestRequest {
   body?: unknown;
   photo?: Buffer;
   idempotencyKey?: string;
+  signal?: AbortSignal;
 }
 
 function createBody({body, photo}: TestRequest) {
@@ -50,6 +51,7 @@ export async function callEndpoint(
         }),
       },
       body: createBody(request),
+      signal: request.signal,
     },
   );
   const body = JSON.parse(await response.text());

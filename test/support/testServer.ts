@@ -15,6 +15,9 @@ import {createLogger} from '../../server/src/logger';
 import {callEndpoint} from './apiClient';
 import {START_TIME} from './clock';
 
+// The release fixtures were written under this key.
+export const SECRET_KEY = 'lutong-test-key';
+
 export function createThrowawayDatabaseUrl() {
   return replaceDatabaseName(
     getDatabaseUrl(),
@@ -23,10 +26,14 @@ export function createThrowawayDatabaseUrl() {
 }
 
 /** The real server on its own database, with the sample regions and a stopped clock. */
-export async function startTestServer() {
-  const databaseUrl = createThrowawayDatabaseUrl();
+export async function startTestServer(
+  databaseUrl = createThrowawayDatabaseUrl(),
+) {
   let now = new Date(START_TIME);
-  const services = {...(await openDevServices(databaseUrl)), getNow: () => now};
+  const services = {
+    ...(await openDevServices(databaseUrl, SECRET_KEY)),
+    getNow: () => now,
+  };
   await loadRegions(createContext(services));
 
   const logLines: string[] = [];

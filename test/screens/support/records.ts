@@ -43,6 +43,24 @@ export const LICENCE: Licence = {
   asOf: START_TIME,
 };
 
+export const VIOLATION = {
+  id: '00000000-0000-4000-8000-000000000031',
+  vehicleId: VEHICLE.id,
+  plateNumber: VEHICLE.plateNumber,
+  occurredAt: '2027-01-05T00:42:00.000Z',
+  place: '学院桥东',
+  region: '110000',
+  code: '1352',
+  description: '超速行驶',
+  fine: 200,
+  points: 3,
+  evidencePhotos: [],
+  state: 'unhandled',
+  driverLicenceId: null,
+  paymentRef: null,
+  paymentStatus: null,
+};
+
 export const HOME: Home = {
   user: USER,
   vehicles: [],
