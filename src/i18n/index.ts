@@ -1,7 +1,6 @@
 import {createInstance} from 'i18next';
 import moment from 'moment';
 import 'moment/locale/zh-cn';
-import {initReactI18next} from 'react-i18next';
 import * as en from './en';
 import * as zh from './zh';
 
@@ -19,7 +18,7 @@ const translations: Record<Language, typeof en> = {en: {...en}, zh: {...zh}};
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: 'en',
   resources: {
     en: {translation: translations.en},

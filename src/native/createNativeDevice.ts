@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 import {version as appVersion} from '../../app.json';
 import type {Device} from '../types/device';
 import {readBuildSettings} from './buildSettings';
@@ -36,6 +36,8 @@ export function createNativeDevice(): Device {
     copyText: text => Clipboard.setString(text),
     triggerHaptic,
     getLanguage,
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     // Android crashes when a map mounts without an API key.
     MarkerMap: os === 'ios' || hasGoogleMapsKey ? MarkerMap : null,
     PaymentView,

@@ -1,5 +1,5 @@
 import type {ComponentType, ReactNode} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {NavigationContainer} from '@react-navigation/native';
 import {
   createStackNavigator,
@@ -13,6 +13,7 @@ import {useStoreSelector} from '../hooks/useStore';
 import type {RootState} from '../store/rootReducer';
 import type {Theme} from '../theme/themes';
 import type {StackParams} from '../types/navigation';
+import {NavigatorFrame} from './NavigatorFrame';
 import {ScreenHeader} from './ScreenHeader';
 import {SCREENS_BY_PHASE, type SessionPhase} from './stackScreens';
 
@@ -41,19 +42,17 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   const isRestored = useStoreSelector(state => state.runtime.isRestored);
   const phase = useStoreSelector(selectSessionPhase);
-  const pageStyle = [styles.fill, {backgroundColor: theme.roles.page}];
 
   if (!isRestored) {
     return (
-      <View style={[pageStyle, styles.splash]}>
+      <View style={[styles.splash, {backgroundColor: theme.roles.page}]}>
         <Logo size={96} />
       </View>
     );
   }
 
   return (
-    // At the root, the view starts at the top of the window and needs no offset.
-    <KeyboardAvoidingView behavior="padding" style={pageStyle}>
+    <NavigatorFrame>
       {/* The key discards every screen and its state when the phase changes. */}
       <NavigationContainer
         key={phase}
@@ -82,11 +81,11 @@ export function RootNavigator(): ReactNode {
           )}
         </Stack.Navigator>
       </NavigationContainer>
-    </KeyboardAvoidingView>
+    </NavigatorFrame>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  splash: {alignItems: 'center', justifyContent: 'center'},
+  splash: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 });

@@ -8,6 +8,8 @@ interface RuntimeState {
   isRestored: boolean;
   isOnline: boolean;
   hasSessionExpired: boolean;
+  /** The sheets, dialogs and photo viewers that are open. */
+  overlayCount: number;
 }
 
 const initialState: RuntimeState = {
@@ -15,6 +17,7 @@ const initialState: RuntimeState = {
   isRestored: false,
   isOnline: true,
   hasSessionExpired: false,
+  overlayCount: 0,
 };
 
 export const runtimeSlice = createSlice({
@@ -28,6 +31,12 @@ export const runtimeSlice = createSlice({
     networkChanged(state, {payload}: PayloadAction<boolean>) {
       state.isOnline = payload;
     },
+    overlayOpened(state) {
+      state.overlayCount += 1;
+    },
+    overlayClosed(state) {
+      state.overlayCount -= 1;
+    },
   },
   extraReducers: builder =>
     builder
@@ -40,4 +49,5 @@ export const runtimeSlice = createSlice({
       }),
 });
 
-export const {sessionRestored, networkChanged} = runtimeSlice.actions;
+export const {sessionRestored, networkChanged, overlayOpened, overlayClosed} =
+  runtimeSlice.actions;

@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 // Each weight is its own family, because Android selects a font by file name.
 export const FONT_FAMILIES = {
   medium: 'PlusJakartaSans-Medium',
@@ -5,13 +7,17 @@ export const FONT_FAMILIES = {
   extraBold: 'PlusJakartaSans-ExtraBold',
 };
 
-// 600 makes the system's Chinese fallback font bold. From 700, Android would
-// look for a `_bold` file of the family and lose the typeface.
+// iOS picks the installed face nearest to the weight, which for 600 is Medium.
+// From 700, Android looks for a `_bold` file of the family and loses the typeface.
+const IS_ANDROID = Platform.OS === 'android';
 const MEDIUM = {fontFamily: FONT_FAMILIES.medium, fontWeight: '400'} as const;
-const BOLD = {fontFamily: FONT_FAMILIES.bold, fontWeight: '600'} as const;
+const BOLD = {
+  fontFamily: FONT_FAMILIES.bold,
+  fontWeight: IS_ANDROID ? '600' : '700',
+} as const;
 const EXTRA_BOLD = {
   fontFamily: FONT_FAMILIES.extraBold,
-  fontWeight: '600',
+  fontWeight: IS_ANDROID ? '600' : '800',
 } as const;
 
 export const TEXT_VARIANTS = {

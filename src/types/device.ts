@@ -120,6 +120,8 @@ export interface Device {
   copyText(text: string): void;
   triggerHaptic(kind: HapticKind): void;
   getLanguage(): 'en' | 'zh';
+  /** Themes what the system draws: the keyboard, pickers and navigation bar. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
   /** Null where the platform has no usable map. */
   MarkerMap: ComponentType<MarkerMapProps> | null;
   PaymentView: ComponentType<PaymentViewProps>;

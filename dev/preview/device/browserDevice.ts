@@ -84,6 +84,7 @@ export const browserDevice: Device = {
   },
   copyText: text => updatePhoneState({lastHandOff: `Copied: ${text}`}),
   triggerHaptic() {},
+  setColorScheme() {},
   getLanguage() {
     const choice = getPhoneState()['Phone language'];
     return (choice === 'browser' ? navigator.language : choice).startsWith('zh')

@@ -1,12 +1,14 @@
 import type {ReactNode} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Modal, Portal} from 'react-native-paper';
+import {useModalOverlay} from '../../hooks/useModalOverlay';
 import {SPACE} from '../../theme/metrics';
 import {useColors} from '../../theme/themes';
 import {AppText} from '../basic/AppText';
 import {IconButton} from '../basic/IconButton';
 import {Row} from '../basic/Layout';
+import {ZoomablePhoto} from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   title: string;
@@ -21,6 +23,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
+  useModalOverlay(title);
   return (
     <Portal>
       <Modal
@@ -31,7 +34,7 @@ export function PhotoViewer({
           styles.fill,
           {backgroundColor: colors.heroEnd},
         ]}>
-        <Row isSpread style={styles.header}>
+        <Row isSpread isWrapping={false} style={styles.header}>
           <AppText variant="header" color="onHero" role="heading">
             {title}
           </AppText>
@@ -42,19 +45,14 @@ export function PhotoViewer({
           />
         </Row>
 
-        <Image
-          source={{uri}}
-          resizeMode="contain"
-          accessible
-          aria-label={title}
-          style={styles.fill}
-        />
+        <ZoomablePhoto title={title} uri={uri} />
       </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  // On iOS, Paper's modal passes a height on to its content, but not `flex`.
+  fill: {height: '100%'},
   header: {padding: SPACE.lg},
 });

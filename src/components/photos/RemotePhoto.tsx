@@ -40,7 +40,7 @@ export function RemotePhoto({
         size={size}
         uri={thumbnail.currentData.dataUri}
         fullUri={full.currentData?.dataUri}
-        onOpen={() => setHasOpened(true)}
+        onOpen={() => (full.isError ? full.refetch() : setHasOpened(true))}
       />
     );
   }

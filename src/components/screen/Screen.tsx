@@ -2,6 +2,7 @@ import {useContext, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFocusedFieldScroll} from '../../hooks/useFocusedFieldScroll';
 import {SPACE} from '../../theme/metrics';
 import {useColors} from '../../theme/themes';
 
@@ -45,11 +46,13 @@ export function Screen({
   footer,
   refreshControl,
 }: ScreenLayoutProps): ReactNode {
+  const scrollViewRef = useFocusedFieldScroll();
   const bottomInset = useBottomInset();
   const paddingBottom = SPACE.xl + (footer ? 0 : bottomInset);
   return (
     <View style={styles.fill}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.fill}

@@ -1,5 +1,5 @@
 import {useEffect, useRef, type ReactNode} from 'react';
-import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -9,6 +9,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalOverlay} from '../../hooks/useModalOverlay';
 import {RADIUS, SPACE} from '../../theme/metrics';
 import {useColors} from '../../theme/themes';
 import {AppText} from '../basic/AppText';
@@ -60,10 +61,13 @@ export function Sheet({title, onClose, children}: SheetProps): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useModalOverlay(title);
 
   useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // The library leaves a sheet open if it unmounts before its first animation.
+    return () => modal?.dismiss();
   }, []);
 
   useEffect(() => {

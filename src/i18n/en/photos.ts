@@ -3,6 +3,8 @@ export const photos = {
   retake: 'Retake',
   view: 'View {{name}}',
   load: 'Load {{name}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   uploading: 'Uploading',
   source: {camera: 'Take a photo', library: 'Choose from library'},
   denied: {camera: 'Camera access is off', library: 'Photo access is off'},

@@ -5,6 +5,8 @@ export const photos: typeof en.photos = {
   retake: '重新拍摄',
   view: '查看{{name}}',
   load: '加载{{name}}',
+  zoomIn: '放大',
+  zoomOut: '缩小',
   uploading: '正在上传',
   source: {camera: '拍照', library: '从相册选择'},
   denied: {camera: '未开启相机权限', library: '未开启相册权限'},

@@ -64,6 +64,7 @@ export function createScriptedDevice() {
     },
     copyText: jest.fn(),
     triggerHaptic: jest.fn(),
+    setColorScheme: jest.fn(),
     getLanguage: jest.fn(() => 'en'),
     MarkerMap: null,
     PaymentView: jest.fn(() => null),
