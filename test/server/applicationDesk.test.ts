@@ -1,5 +1,6 @@
-import {PAGE_SIZE} from '@lutong/contract';
+import {FEATURES, PAGE_SIZE} from '@lutong/contract';
 import {GUANGDONG, SHANGHAI, SHENZHEN} from '../../dev/sampleData/regions';
+import {saveRegionFeatures} from '../../server/src/features/regions/regions';
 import {
   createDeferralApplicant,
   createReplacementApplicant,
@@ -17,6 +18,12 @@ const QUEUE_PATH = '/desk/applications';
 let desk;
 beforeAll(async () => {
   desk = await signInReviewer(server);
+  await saveRegionFeatures(
+    server.getContext(),
+    ['330000', '340000', '350000'].flatMap(region =>
+      FEATURES.map(feature => ({region, feature, enabled: true})),
+    ),
+  );
 });
 
 async function createCase(licenceColumns = {}, changes = {}) {
@@ -57,6 +64,22 @@ describe('the queue', () => {
         await provinceDesk.getPage(`${QUEUE_PATH}?filter=replacements`),
       ),
     ).toEqual([replacement.id]);
+  });
+
+  test('lists a case once for a reviewer of both its city and its province', async () => {
+    const {id} = await createCase({region: '330100'});
+    const overlapDesk = await signInReviewer(server, ['330000', '330100']);
+    expect(listCaseIds(await overlapDesk.getPage(QUEUE_PATH))).toEqual([id]);
+  });
+
+  test("merges the cases of a reviewer's regions by due date", async () => {
+    const later = await createCase({region: '340000'});
+    const sooner = await createCase({region: '350000', valid_until: TODAY});
+    const mergedDesk = await signInReviewer(server, ['340000', '350000']);
+    expect(listCaseIds(await mergedDesk.getPage(QUEUE_PATH))).toEqual([
+      sooner.id,
+      later.id,
+    ]);
   });
 
   test('continues on a second page', async () => {

@@ -10,12 +10,16 @@ import {
 import {getAccountExistsSql} from './createReminder';
 
 const FINAL_REMINDER_DAYS = 7;
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 1000;
 const LOWEST_UUID = '00000000-0000-0000-0000-000000000000';
+
+/** An unlinked licence has no account, and so gets no reminder. */
+type DeferredLicenceRow = LicenceRecordRow & {account_id: string | null};
 
 /**
  * `deadlinesSql` selects account_id, target_id, kind, due_date and plate_number.
  * A range of days, not an exact day, keeps a missed run from losing a reminder.
+ * Without `materialized`, the planner locks every account before it filters.
  */
 function insertDateReminders(
   {db, now, today}: Context,
@@ -24,13 +28,14 @@ function insertDateReminders(
 ): Promise<number> {
   return executeSql(
     db,
-    `insert into reminders (account_id, target_id, kind, details, deduplication_key, created_at)
+    `with due_soon as materialized (
+       select * from (${deadlinesSql}) deadline where due_date between :today and :firstWindowEnd
+     )
+     insert into reminders (account_id, target_id, kind, details, deduplication_key, created_at)
      select account_id, target_id, kind,
        jsonb_strip_nulls(jsonb_build_object('dueDate', due_date, 'plateNumber', plate_number)),
        concat_ws(':', kind, target_id, due_date, due_date <= :finalWindowEnd), :now
-     from (${deadlinesSql}) deadline
-     where due_date between :today and :firstWindowEnd
-       and ${getAccountExistsSql('account_id')}
+     from due_soon where ${getAccountExistsSql('account_id')}
      on conflict do nothing`,
     {
       ...bindings,
@@ -84,23 +89,26 @@ export async function remindDeferredLicenceDates(
   let afterId: string | undefined = LOWEST_UUID;
 
   while (afterId !== undefined) {
-    const rows: (LicenceRecordRow & {account_id: string})[] = await queryRows(
+    const rows: DeferredLicenceRow[] = await queryRows(
       context.db,
       `select ${LICENCE_RECORD_COLUMNS_SQL}, link.account_id
-       from licences licence join licence_links link on link.licence_id = licence.id
-       where licence.id in (select licence_id from licence_deferrals where licence_id > :afterId)
-         and licence.id > :afterId and link.licence_id > :afterId
-       order by licence.id limit ${BATCH_SIZE}`,
+       from licences licence left join licence_links link on link.licence_id = licence.id
+       where licence.id = any(array(
+         select distinct licence_id from licence_deferrals where licence_id > :afterId
+         order by licence_id limit ${BATCH_SIZE}))
+       order by licence.id`,
       {afterId},
     );
     const licences = rows.map(row => {
       const {validUntil, reviewDue, medicalDue} = toLicence(
         row,
-        row.account_id,
+        row.account_id ?? '',
         context.today,
       );
       return {
-        ...row,
+        id: row.id,
+        account_id: row.account_id,
+        status: row.status,
         valid_until: validUntil,
         review_due: reviewDue,
         medical_due: medicalDue,
