@@ -1,8 +1,17 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 export const {SCREENSHOT_DIRECTORY} = process.env;
+
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR = [
+  'input',
+  'textarea',
+  ...['button', 'checkbox', 'link', 'radio', 'switch', 'tab'].map(
+    role => `[role="${role}"]`,
+  ),
+].join(',');
 
 async function forEachTheme(
   page: Page,
@@ -46,6 +55,24 @@ export function expectAccessible(page: Page, selector: string, name: string) {
       );
     expect.soft(findings, `axe findings on ${name}, ${theme}`).toEqual([]);
   });
+}
+
+/** Fails on any visible control whose width or height is below MIN_TARGET_SIZE. */
+export async function expectMinimumTargetSize(frame: Locator, name: string) {
+  const controls = await frame
+    .locator(`:is(${CONTROL_SELECTOR}):not([aria-hidden="true"] *)`)
+    .filter({visible: true})
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map(element => ({
+        label: element.ariaLabel ?? element.textContent,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
+    );
+  const undersizedControls = controls.filter(
+    ({width, height}) => Math.min(width, height) < MIN_TARGET_SIZE,
+  );
+  expect.soft(undersizedControls, `undersized controls on ${name}`).toEqual([]);
 }
 
 export async function auditDeskPage(desk: Page, name: string) {

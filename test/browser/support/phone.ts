@@ -2,7 +2,12 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import type {SwitchName} from '../../../dev/preview/phoneState';
 import {drawPortrait} from '../../../dev/seeding/pictures';
 import type {TestServer} from '../../support/testServer';
-import {expectAccessible, saveScreenshots, SCREENSHOT_DIRECTORY} from './audit';
+import {
+  expectAccessible,
+  expectMinimumTargetSize,
+  saveScreenshots,
+  SCREENSHOT_DIRECTORY,
+} from './audit';
 
 type Name = string | RegExp;
 
@@ -98,8 +103,9 @@ export class Phone {
     await (await chooser).setFiles(Array(photoCount).fill(file));
   }
 
-  /** Runs axe in both themes. With SCREENSHOT_DIRECTORY set, also saves pictures in both languages. */
+  /** Checks target sizes and runs axe in both themes. With SCREENSHOT_DIRECTORY set, also saves pictures in both languages. */
   async auditScreen(name: string) {
+    await expectMinimumTargetSize(this.frame, name);
     await expectAccessible(this.page, '#phone', name);
     if (SCREENSHOT_DIRECTORY) {
       for (const language of ['zh', 'en']) {
