@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
 import {nanoid} from '@reduxjs/toolkit';
 import type {TypedUseMutation} from '@reduxjs/toolkit/query/react';
+import type {RefusalCode} from '@lutong/contract';
 import type {BaseQuery} from '../api/api';
 import type {ApiError} from '../api/baseQuery';
 import {useDevice} from '../context/device';
+import {formatApiError, formatRefusalHint} from '../i18n/format';
 import {toApiError} from './useResource';
 
 export type Outcome<Data> =
@@ -49,5 +51,21 @@ export function useSubmission<Data, Request>(endpoint: {
     isSubmitting: isLoading,
     error,
     clearError: () => setError(undefined),
+  };
+}
+
+/** Takes the refusal `code` out of `status`, as a message for the field that caused it. */
+export function extractFieldRefusal(
+  status: SubmissionStatus,
+  code: RefusalCode,
+): {fieldError?: string; status: SubmissionStatus} {
+  if (status.error?.code !== code) {
+    return {status};
+  }
+  return {
+    fieldError: [formatApiError(status.error), formatRefusalHint(code)].join(
+      '\n',
+    ),
+    status: {...status, error: undefined},
   };
 }

@@ -11,6 +11,7 @@ import {
   type RefusalBody,
 } from '@lutong/contract';
 import {i18n} from '.';
+import {refusalHints} from './en';
 
 export function formatDate(date: IsoDate): string {
   return moment.utc(date).format(i18n.t('formats.date'));
@@ -53,7 +54,7 @@ export function formatYuan(amount: number): string {
 }
 
 export function formatPhoneNumber(phone: string): string {
-  return phone.replace(/^(\d{3})(\d{4})/, '$1 $2 ');
+  return phone.replace(/^(\d{3})(\d{4})/, '$1\u00a0$2\u00a0');
 }
 
 export function formatRejectReason({
@@ -77,6 +78,15 @@ export function formatApiError({
     return i18n.t('common.offline');
   }
   return isRefusalCode(code) ? i18n.t(`refusals.${code}`) : message;
+}
+
+function hasHint(code: string): code is keyof typeof refusalHints {
+  return code in refusalHints;
+}
+
+/** The next step after the refusal `code`, if it has one. */
+export function formatRefusalHint(code: string): string | undefined {
+  return hasHint(code) ? i18n.t(`refusalHints.${code}`) : undefined;
 }
 
 /** Translates a react-hook-form error, whose message is an input error code. */

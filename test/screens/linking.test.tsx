@@ -67,7 +67,7 @@ describe('adding a vehicle', () => {
   test.each([
     ['not_verified', /once your identity check is approved/],
     ['vehicle_not_owned', /A recent transfer may not be recorded yet/],
-    ['vin_tail_incorrect', /^Copy them from/],
+    ['vin_tail_incorrect', /Copy them from/],
     ['region_disabled', 'Find an office'],
     ['registry_check_limit', /after midnight/],
     ['vehicle_limit', /Unlink one to make room/],
@@ -76,6 +76,15 @@ describe('adding a vehicle', () => {
     backend.refuseEndpoint('linkVehicle', code);
     await pressButton('Link vehicle');
     expect(screen.getByText(nextStep)).toBeOnTheScreen();
+  });
+
+  test('clears a wrong VIN tail error when the tail is edited', async () => {
+    const {backend} = await fillVehicleForm();
+    backend.refuseEndpoint('linkVehicle', 'vin_tail_incorrect');
+    await pressButton('Link vehicle');
+    expect(screen.getByRole('alert')).toHaveTextContent(/do not match/);
+    fireEvent(screen.getByLabelText(VIN_LABEL), 'change');
+    expect(screen.queryByText(/do not match/)).toBeNull();
   });
 
   test("shows the server's message for an unknown code", async () => {

@@ -1,13 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import type {RefusalCode} from '@lutong/contract';
 import type {ApiError} from '../../api/baseQuery';
 import type {Gate} from '../../hooks/useActionBlocker';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCurrentUser} from '../../hooks/useStore';
-import {refusalHints} from '../../i18n/en';
-import {formatApiError} from '../../i18n/format';
+import {formatApiError, formatRefusalHint} from '../../i18n/format';
 import type {Tone} from '../../theme/colors';
 import {FindOfficeButton} from './FindOfficeButton';
 import {Notice} from './Notice';
@@ -26,10 +24,6 @@ const CODES_THAT_NEED_AN_OFFICE: string[] = [
   'plates_exhausted',
 ] satisfies RefusalCode[];
 
-function hasHint(code: string): code is keyof typeof refusalHints {
-  return code in refusalHints;
-}
-
 interface ErrorNoticeProps {
   error: ApiError;
   /** Names the business and region, for a refusal that sends the user to an office. */
@@ -43,17 +37,13 @@ export function ErrorNotice({
   gate,
   tone = 'danger',
 }: ErrorNoticeProps): ReactNode {
-  const {t} = useTranslation();
   const user = useCurrentUser();
   const title = formatApiError(error);
   useAnnouncement(title);
 
   return (
     <View role="alert">
-      <Notice
-        tone={tone}
-        title={title}
-        detail={hasHint(error.code) ? t(`refusalHints.${error.code}`) : null}>
+      <Notice tone={tone} title={title} detail={formatRefusalHint(error.code)}>
         {CODES_THAT_NEED_AN_OFFICE.includes(error.code) && (
           <FindOfficeButton
             business={gate?.feature}

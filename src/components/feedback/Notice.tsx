@@ -31,9 +31,12 @@ export function Notice({
   icon = TONE_ICONS[tone],
   children,
 }: NoticeProps): ReactNode {
-  const backgroundColor = useColors()[`${tone}Tint`];
+  const colors = useColors();
+  const backgroundColor = colors[`${tone}Tint`];
+  // The accent tint alone is too close to the page's colour.
+  const borderColor = tone === 'accent' ? colors.accentBorder : backgroundColor;
   return (
-    <Row style={[styles.notice, {backgroundColor}]}>
+    <Row style={[styles.notice, {backgroundColor, borderColor}]}>
       <Icon name={icon} color={tone} size={20} />
       <Column gap="xs" isFlexible>
         <AppText variant="label" color={tone}>
@@ -49,7 +52,8 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     alignItems: 'flex-start',
-    padding: SPACE.md,
+    padding: SPACE.md - 1,
     borderRadius: RADIUS.field,
+    borderWidth: 1,
   },
 });

@@ -7,7 +7,7 @@ export const signIn = {
   otherLanguage: '中文',
   noSignInNeeded: 'No sign-in needed',
   codeTitle: 'Enter the code',
-  codeSentTo: 'Sent to +86 {{phone}}. It works for 10 minutes.',
+  codeSentTo: 'Sent to +86 {{phone}}. Valid for 10 minutes.',
   code: 'Six-digit code',
   submit: 'Sign in',
   resend: 'Send a new code',

@@ -73,7 +73,7 @@ export const receipt = {
   next: 'What happens next',
   review: 'A reviewer checks it',
   reviewHint: 'You can withdraw it until the review starts.',
-  decision: 'You hear the result here',
+  decision: 'You get the result here',
   decisionHint:
     'Each change appears under Reminders, so open the app again to check.',
   approval: 'If it is approved',
@@ -129,5 +129,5 @@ export const replacement = {
       'A recent head-and-shoulders photo of you on a white background.',
     reissue_sticker: 'The damaged sticker, if you still have it.',
   },
-  incomplete: 'Something is missing. Check the fields marked in red.',
+  incomplete: 'Something is missing. See the messages above.',
 };

@@ -10,7 +10,7 @@ export const deferrals = {
     review:
       'A periodic check of your record, mainly for bus and lorry drivers.',
     medical:
-      'Proof that you are fit to drive, owed from age 70 or with class C5.',
+      'Proof that you are fit to drive, required from age 70 or with class C5.',
   },
   due: 'Due {{date}}',
   localDeadline: 'Deadline in your time: {{time}}',
@@ -92,7 +92,7 @@ export const deferralRequest = {
   tipsTitle: 'Keep it readable',
   tips: 'Lay the page flat in good light, with all four corners in view. Tap a photo to check it.',
   dateHint:
-    'Any day from {{earliest}} to {{latest}}. Leave yourself time to get it done once you are back.',
+    'Any day from {{earliest}} to {{latest}}. Leave yourself enough time to get it done.',
   dateOutOfRange: 'Choose a date from {{earliest}} to {{latest}}',
   dateUnreadable:
     'Type a real date as year-month-day, from {{earliest}} to {{latest}}',
@@ -102,7 +102,7 @@ export const deferralRequest = {
   currentDate: 'Current due date',
   ifApproved: 'If approved',
   acknowledgement:
-    'I understand that I may not drive during the deferral, and still owe this by the new date.',
+    'I understand that I may not drive during the deferral, and must complete what is deferred by the new date.',
 };
 
 export const calendar = {

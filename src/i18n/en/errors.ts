@@ -19,7 +19,7 @@ export const refusalHints = {
   not_verified:
     'You can look around now. Linking and requests open once your identity check is approved.',
   region_disabled:
-    'This region has not switched it on in the app. A service office there can do it for you.',
+    'This region does not offer it in the app yet. A service office there can do it for you.',
   vehicle_not_owned:
     'Check the plate and its type. A recent transfer may not be recorded yet: try again in a few days, or ask at an office.',
   vin_tail_incorrect:

@@ -51,10 +51,10 @@ export const licence = {
     medical_overdue:
       'Your medical certificate is overdue, and your licence can be cancelled without it.',
   },
-  recordedToday: 'From the registry’s record of today.',
-  recordAge_one: 'From the registry’s record of {{date}}, {{count}} day old.',
+  recordedToday: 'Based on today’s registry record.',
+  recordAge_one: 'Based on the registry record of {{date}}, {{count}} day old.',
   recordAge_other:
-    'From the registry’s record of {{date}}, {{count}} days old.',
+    'Based on the registry record of {{date}}, {{count}} days old.',
 };
 
 export const licenceClasses = {

@@ -79,6 +79,8 @@ export const offices = {
     noneOpenNow: 'No office is open now',
     noneOpenOn: 'No office is open on {{day}}',
     earliest: 'The earliest day you can go is {{day}}.',
+    earliestAndLater:
+      'The earliest day you can go is {{day}}. After your chosen day, the first is {{laterDay}}.',
     showDay: 'Show {{day}}',
   },
   detail: {

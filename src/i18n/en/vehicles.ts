@@ -30,7 +30,7 @@ export const vehicles = {
   noOpenViolations: 'No open violations',
   violationCount: 'Open',
   totalFines: 'Total fines',
-  totalPoints: 'Points to take',
+  totalPoints: 'Pending points',
   allViolations: 'See all violations',
   status: {
     normal: 'Normal',

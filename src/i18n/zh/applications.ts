@@ -121,5 +121,5 @@ export const replacement: typeof en.replacement = {
     reissue_licence: '本人近期白底免冠正面照片。',
     reissue_sticker: '如损毁的检验合格标志仍在，请拍摄上传。',
   },
-  incomplete: '信息尚不完整，请检查标红的项目。',
+  incomplete: '信息尚不完整，请按上方提示补充。',
 };

@@ -40,7 +40,7 @@ export const deferrals: typeof en.deferrals = {
 
 export const absence: typeof en.absence = {
   title: '外出期间的待办事项',
-  open: '我要外出至……',
+  open: '我要外出至…',
   until: '我要外出至',
   dueCount_one: '届时将有 {{count}} 项到期',
   dueCount_other: '届时将有 {{count}} 项到期',
@@ -48,8 +48,8 @@ export const absence: typeof en.absence = {
   linkedOnly: '仅包含您已绑定的机动车和驾驶证。',
   notDeferrable: '不能延期',
   advice: {
-    inspection: '请委托他人代为送检，否则到期后不得上路行驶。',
-    insurance: '请向保险公司续保，否则到期后不得上路行驶。',
+    inspection: '可委托他人代为送检。逾期未检验的机动车不得上道路行驶。',
+    insurance: '请向保险公司续保。交强险到期的机动车不得上道路行驶。',
   },
   tooLong: '一次延期不足以覆盖外出时间',
   tooLongHint: '最长只能延期至 {{date}}，请在期满前 90 日内再次申请。',
@@ -65,7 +65,7 @@ export const deferralRequest: typeof en.deferralRequest = {
     review: '核对并提交',
   },
   previous: '上一步',
-  draftSaved: '草稿已保存在本机，只有您点击提交后才会发出。',
+  draftSaved: '草稿已保存在本机，提交后才会发出。',
   noDriving: '延期不等于可以驾驶',
   proofSummary: {
     abroad: '证明材料：出境章、签证或居留许可',
@@ -83,8 +83,7 @@ export const deferralRequest: typeof en.deferralRequest = {
   requiredNote: '请说明具体原因',
   tipsTitle: '请确保清晰可读',
   tips: '将材料平放在光线充足处，拍全四角。点击照片可放大检查。',
-  dateHint:
-    '可选择 {{earliest}}至 {{latest}}的任意一天，请为返回后办理留出时间。',
+  dateHint: '可选择 {{earliest}}至 {{latest}}的任意一天，请留足办理时间。',
   dateOutOfRange: '请选择 {{earliest}}至 {{latest}}之间的日期',
   dateUnreadable: '请按年-月-日填写 {{earliest}} 至 {{latest}} 之间的有效日期',
   datePlaceholder: '年-月-日',

@@ -133,7 +133,7 @@ export const refusals: typeof en.refusals = {
 export const refusalHints: typeof en.refusalHints = {
   offline: '请联网后再办理。离线时不会提交，也不会在联网后自动提交。',
   service_busy: '已填写的内容已保留。',
-  not_verified: '您可以先浏览。实名认证通过后即可绑定和办理业务。',
+  not_verified: '您可以先浏览，认证通过后即可办理业务。',
   region_disabled: '当地尚未开通此项网上业务，您可以前往当地办事网点办理。',
   vehicle_not_owned:
     '请核对号牌号码和号牌种类。近期过户的信息可能尚未更新，请过几天再试，或到办事网点咨询。',

@@ -9,7 +9,7 @@ export const home: typeof en.home = {
   showAll: '查看全部 {{count}} 项',
   showFewer: '收起',
   firstLinkTitle: '从绑定机动车或驾驶证开始',
-  firstLinkHint: '绑定后即可查看各项到期时间，并及时收到提醒。',
+  firstLinkHint: '绑定后可查看到期时间、接收提醒。',
   linkVehicle: '绑定机动车',
   linkLicence: '绑定驾驶证',
   facts: {

@@ -71,6 +71,8 @@ export const offices: typeof en.offices = {
     noneOpenNow: '当前没有网点在办公',
     noneOpenOn: '{{day}}没有网点办公',
     earliest: '最早可于{{day}}前往办理。',
+    earliestAndLater:
+      '最早可于{{day}}前往办理，也可等到{{laterDay}}恢复办公后前往。',
     showDay: '查看{{day}}',
   },
   detail: {
@@ -86,7 +88,7 @@ export const offices: typeof en.offices = {
     sameRegion: '本地',
     otherRegion: '异地',
     registered: '登记地为{{region}}',
-    askFirst: '登记地为{{region}}，前往前请先向网点确认能否异地办理。',
+    askFirst: '登记地为{{region}}，请先向网点确认能否异地办理。',
   },
   navigate: {
     title: '导航',

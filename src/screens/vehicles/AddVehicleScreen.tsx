@@ -14,7 +14,7 @@ import {
 import {useShowToast} from '../../context/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useCurrentUser} from '../../hooks/useStore';
-import {useSubmission} from '../../hooks/useSubmission';
+import {extractFieldRefusal, useSubmission} from '../../hooks/useSubmission';
 import type {ScreenProps} from '../../types/navigation';
 import {PlateFields, setPlateNumber} from './components/PlateFields';
 import {UnlinkedPlates} from './components/UnlinkedPlates';
@@ -27,6 +27,10 @@ export function AddVehicleScreen({
   const showToast = useShowToast();
   const homeProvince = findProvince(useCurrentUser()?.homeRegion ?? '');
   const linking = useSubmission(vehiclesApi.linkVehicle);
+  const {fieldError, status} = extractFieldRefusal(
+    linking,
+    'vin_tail_incorrect',
+  );
   const form: VehicleForm = useForm({
     resolver: zodResolver(vehicleFormSchema),
     mode: 'onTouched',
@@ -47,13 +51,15 @@ export function AddVehicleScreen({
   }
 
   const linkVehicle = form.handleSubmit(async body => {
-    const {data} = await linking.submit({body});
+    const {data, error} = await linking.submit({body});
     if (data) {
       showToast(
         t('vehicles.linked', {plate: formatPlateNumber(data.plateNumber)}),
       );
       allowLeaving();
       navigation.popTo('Vehicles');
+    } else if (error.code === 'vin_tail_incorrect') {
+      form.setFocus('vinTail6');
     }
   });
 
@@ -63,7 +69,7 @@ export function AddVehicleScreen({
         <SubmitButton
           label={t('vehicles.link')}
           gate={{needsVerification: true, feature: 'vehicles'}}
-          submission={linking}
+          submission={status}
           onPress={linkVehicle}
         />
       }>
@@ -74,6 +80,8 @@ export function AddVehicleScreen({
           control={form.control}
           name="vinTail6"
           label={t('vehicles.vinTail')}
+          error={fieldError}
+          onChange={linking.clearError}
           autoCapitalize="characters"
           keyboardType="ascii-capable"
         />

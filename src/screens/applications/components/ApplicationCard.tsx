@@ -67,7 +67,7 @@ export function ApplicationCard({
         </Column>
       </Row>
       <Divider />
-      <Row isSpread gap="sm">
+      <Row isSpread isWrapping={false} gap="sm">
         <AppText variant="caption">
           {t('applications.reference')} {formatReference(application.reference)}
         </AppText>

@@ -24,7 +24,7 @@ function DeferralOutcome({
   if (application.state !== 'completed') {
     return (
       <Notice
-        tone="accent"
+        tone="warning"
         title={t('applications.pendingDeferral')}
         detail={t('applications.pendingDeferralHint', {
           date: formatDate(application.dueDate),

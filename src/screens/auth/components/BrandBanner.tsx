@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import {useStoreDispatch} from '../../../hooks/useStore';
 import {preferencesChanged} from '../../../store/preferences';
+import {COMPACT_FONT_SCALE_LIMIT} from '../../../theme/metrics';
 
 const SERVICE_ICONS = [
   'car-outline',
@@ -45,7 +46,10 @@ export function BrandBanner(): ReactNode {
             <Icon key={name} name={name} color="onHeroMuted" size={26} />
           ))}
         </Row>
-        <AppText variant="sheetTitle" color="onHero">
+        <AppText
+          variant="sheetTitle"
+          color="onHero"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           {t('signIn.tagline')}
         </AppText>
       </HeroCard>

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {isTileEnabled, type Home} from '@lutong/contract';
@@ -12,6 +12,7 @@ import {
   Section,
 } from '../../../components';
 import {useToday} from '../../../hooks/useServerTime';
+import {useTextScaledSize} from '../../../hooks/useTextScaledSize';
 import type {Language} from '../../../i18n';
 import {useColors} from '../../../theme/themes';
 import {TILES, type Tile} from '../tiles';
@@ -24,8 +25,7 @@ function ServiceTile({tile, home}: {tile: Tile; home: Home}): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
   const today = useToday();
-  const minWidth =
-    MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = useTextScaledSize(MIN_TILE_WIDTH);
   const isEnabled = tile.feature === null || isTileEnabled(home, tile.feature);
 
   return (

@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import {useShowToast} from '../../../context/toast';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
-import {useSubmission} from '../../../hooks/useSubmission';
+import {extractFieldRefusal, useSubmission} from '../../../hooks/useSubmission';
 
 const formSchema = z
   .object({isSameAsId: z.boolean(), number: z.string(), fileNumber: z.string()})
@@ -30,7 +30,11 @@ export function LinkLicenceForm(): ReactNode {
   const {t} = useTranslation();
   const showToast = useShowToast();
   const linking = useSubmission(licenceApi.linkLicence);
-  const {control, handleSubmit, formState} = useForm({
+  const {fieldError, status} = extractFieldRefusal(
+    linking,
+    'file_number_incorrect',
+  );
+  const {control, handleSubmit, formState, setFocus} = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
     defaultValues: {isSameAsId: true, number: '', fileNumber: ''},
@@ -39,10 +43,12 @@ export function LinkLicenceForm(): ReactNode {
   const {allowLeaving} = useDiscardGuard(formState.isDirty);
 
   const linkLicence = handleSubmit(async body => {
-    const {data} = await linking.submit({body});
+    const {data, error} = await linking.submit({body});
     if (data) {
       allowLeaving();
       showToast(t('licence.linked'));
+    } else if (error.code === 'file_number_incorrect') {
+      setFocus('fileNumber');
     }
   });
 
@@ -52,7 +58,7 @@ export function LinkLicenceForm(): ReactNode {
         <SubmitButton
           label={t('licence.link')}
           gate={{needsVerification: true, feature: 'licence'}}
-          submission={linking}
+          submission={status}
           onPress={linkLicence}
         />
       }>
@@ -79,6 +85,8 @@ export function LinkLicenceForm(): ReactNode {
           control={control}
           name="fileNumber"
           label={t('licence.fileNumber')}
+          error={fieldError}
+          onChange={linking.clearError}
           inputMode="numeric"
         />
         <DocumentGuide

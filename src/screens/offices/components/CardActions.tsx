@@ -30,7 +30,7 @@ export function CardActions({actions}: {actions: CardAction[]}): ReactNode {
           onPress={() => onPress()}
           style={[styles.action, index > 0 && styles.divided, {borderColor}]}>
           <Icon name={icon} color="accent" size={18} />
-          <AppText variant="label" color="accent">
+          <AppText variant="label" color="accent" isCentered>
             {label}
           </AppText>
         </Touchable>
@@ -50,8 +50,10 @@ const styles = StyleSheet.create({
   action: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.sm,
+    alignContent: 'center',
+    columnGap: SPACE.sm,
     padding: SPACE.sm,
   },
   divided: {borderLeftWidth: 1},

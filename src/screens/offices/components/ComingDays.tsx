@@ -19,6 +19,7 @@ import {
 } from '../../../components';
 import {useToday} from '../../../hooks/useServerTime';
 import {CONTROL_HEIGHT, SPACE} from '../../../theme/metrics';
+import {useTextScaledSize} from '../../../hooks/useTextScaledSize';
 import {
   formatDay,
   formatIntervals,
@@ -29,13 +30,15 @@ import {
 
 const INITIAL_DAY_COUNT = 7;
 const EXPANDED_DAY_COUNT = 42;
+const MIN_DAY_WIDTH = 80;
 
 function DayRow({day, today}: {day: DaySchedule; today: IsoDate}): ReactNode {
   const {t} = useTranslation();
+  const minWidth = useTextScaledSize(MIN_DAY_WIDTH);
   const override = formatOverride(day.override);
   return (
-    <Row accessible style={styles.row}>
-      <Column gap="xs" isFlexible>
+    <Row accessible isWrapping style={styles.row}>
+      <Column gap="xs" isFlexible style={{minWidth}}>
         <AppText variant="label">
           {day.date === today
             ? t('offices.hours.today')
@@ -95,6 +98,11 @@ export function ComingDays({office}: {office: OfficeHours}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: CONTROL_HEIGHT, paddingVertical: SPACE.sm},
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: SPACE.sm,
+    rowGap: 0,
+    alignContent: 'center',
+  },
   hours: {textAlign: 'right', fontVariant: ['tabular-nums']},
 });

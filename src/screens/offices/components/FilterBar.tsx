@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {IconButton, RegionSheet} from '../../../components';
+import {IconButton, RegionSheet, Row} from '../../../components';
 import {useRegions} from '../../../hooks/useRegions';
 import {useToday} from '../../../hooks/useServerTime';
 import {SPACE} from '../../../theme/metrics';
@@ -42,27 +42,26 @@ export function FilterBar({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}>
-        {FILTER_NAMES.map(name => (
-          <FilterChip
-            key={name}
-            name={t(`offices.filters.${name}`)}
-            value={valueLabels[name]}
-            onPress={() => setOpenSheet(name)}
-          />
-        ))}
-        <View style={styles.mapToggle}>
-          <IconButton
-            icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
-            label={t(isMapShown ? 'offices.map.hide' : 'offices.map.show')}
-            onPress={onToggleMap}
-          />
-        </View>
-      </ScrollView>
+      <Row gap="sm" style={styles.bar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}>
+          {FILTER_NAMES.map(name => (
+            <FilterChip
+              key={name}
+              name={t(`offices.filters.${name}`)}
+              value={valueLabels[name]}
+              onPress={() => setOpenSheet(name)}
+            />
+          ))}
+        </ScrollView>
+        <IconButton
+          icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
+          label={t(isMapShown ? 'offices.map.hide' : 'offices.map.show')}
+          onPress={onToggleMap}
+        />
+      </Row>
       {openSheet === 'business' && (
         <BusinessSheet
           value={business}
@@ -91,14 +90,6 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0},
-  chips: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.md,
-  },
-  mapToggle: {marginLeft: 'auto'},
+  bar: {paddingTop: SPACE.xs, paddingRight: SPACE.lg, paddingBottom: SPACE.md},
+  chips: {alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.lg},
 });

@@ -25,7 +25,7 @@ export function NoOffices({
   const {business, region, day} = filters;
   const today = getBeijingDate(list.nowMs);
   const dates = listAlternativeDays(list.officesOnAnyDay, day, list.nowMs);
-  const [earliestDate] = dates;
+  const [earliestDate, laterDate] = dates;
 
   if (day && earliestDate) {
     return (
@@ -36,9 +36,13 @@ export function NoOffices({
             ? t('offices.empty.noneOpenNow')
             : t('offices.empty.noneOpenOn', {day: formatDay(day, today)})
         }
-        hint={t('offices.empty.earliest', {
-          day: formatDay(earliestDate, today),
-        })}>
+        hint={t(
+          `offices.empty.${laterDate ? 'earliestAndLater' : 'earliest'}`,
+          {
+            day: formatDay(earliestDate, today),
+            laterDay: laterDate && formatDay(laterDate, today),
+          },
+        )}>
         <Column gap="sm">
           {dates.map(date => (
             <Button

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {IsoDate} from '@lutong/contract';
 import {AppText, Card, Column, Row, Touchable} from '../../../components';
+import {useTextScaledSize} from '../../../hooks/useTextScaledSize';
 import {RADIUS, SPACE} from '../../../theme/metrics';
 import {useColors} from '../../../theme/themes';
 import type {OfficeEntry} from '../officeOrder';
@@ -10,6 +11,8 @@ import {formatDistance} from '../officeText';
 import {CardActions} from './CardActions';
 import {HoursStatus} from './HoursStatus';
 import {RankBadge} from './RankBadge';
+
+const MIN_NAME_WIDTH = 100;
 
 interface OfficeCardProps {
   entry: OfficeEntry;
@@ -34,6 +37,7 @@ export function OfficeCard({
 }: OfficeCardProps): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
+  const minWidth = useTextScaledSize(MIN_NAME_WIDTH);
   const {name} = office;
   const businessNames = office.businessTypes.map(type => t(`features.${type}`));
 
@@ -50,13 +54,13 @@ export function OfficeCard({
           aria-checked={isSelected}
           onPress={onSelect}
           style={styles.summary}>
-          <Row gap="sm">
+          <Row gap="sm" isWrapping>
             <RankBadge rank={rank} isSelected={isSelected} />
-            <Column isFlexible>
+            <Column isFlexible style={{minWidth}}>
               <AppText variant="title">{name}</AppText>
             </Column>
             {distance && (
-              <AppText variant="label" color="muted" style={styles.distance}>
+              <AppText variant="label" color="muted">
                 {formatDistance(distance)}
               </AppText>
             )}
@@ -99,7 +103,6 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
     paddingBottom: SPACE.md,
   },
-  distance: {maxWidth: '40%'},
   outline: {
     position: 'absolute',
     inset: -1,

@@ -14,11 +14,13 @@ import {
   Row,
   SelectField,
 } from '../../../components';
+import {useTextScaledSize} from '../../../hooks/useTextScaledSize';
 import {composePlate, type VehicleForm} from '../vehicleForm';
 import {ProvinceSheet} from './ProvinceSheet';
 
 const SHORTEST_PLATE_LENGTH = 7;
 const LONGEST_PLATE_LENGTH = 8;
+const MIN_NUMBER_FIELD_WIDTH = 140;
 
 /** Tidies `text` and moves its province, if it has one, into the picker. */
 export function setPlateNumber(form: VehicleForm, text: string): void {
@@ -36,6 +38,7 @@ export function PlateFields({form}: {form: VehicleForm}): ReactNode {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<'province' | 'type'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const minWidth = useTextScaledSize(MIN_NUMBER_FIELD_WIDTH);
   const fields = form.watch();
   const {plateNumber, plateType} = composePlate(fields);
   const drawnNumber = (plateNumber || fields.platePrefix)
@@ -47,7 +50,7 @@ export function PlateFields({form}: {form: VehicleForm}): ReactNode {
       <View style={styles.drawing} aria-hidden>
         <PlateBadge plate={{plateNumber: drawnNumber, plateType}} isLarge />
       </View>
-      <Row style={styles.plateRow}>
+      <Row isWrapping style={styles.plateRow}>
         <View style={styles.province}>
           <SelectField
             label={t('vehicles.province')}
@@ -55,7 +58,7 @@ export function PlateFields({form}: {form: VehicleForm}): ReactNode {
             onPress={() => setOpenSheet('province')}
           />
         </View>
-        <Column isFlexible>
+        <Column isFlexible style={{minWidth}}>
           <FormTextField
             control={form.control}
             name="plateNumber"
