@@ -150,6 +150,7 @@ test('a request is drafted, resumed, sent and withdrawn on a 320-point phone', a
   await expect(phone.getText('Add at least one photo')).toBeVisible();
   await phone.auditScreen('deferral-proof');
   await phone.pressButton('Add a photo');
+  await phone.auditScreen('photo-source-sheet');
   await phone.chooseLibraryPhotos(6);
   await expect(phone.getText('Uploaded')).toHaveCount(5);
   await phone.pressButton('Continue');

@@ -38,6 +38,23 @@ test('acceptance check 1: vehicle binding', async ({server, phone}) => {
   await expect(phone.getText('Inspection due 30 Sep 2027')).toBeVisible();
 });
 
+test('the province and plate type are chosen from sheets', async ({
+  server,
+  phone,
+}) => {
+  await phone.signIn(await createUser(server));
+  await fillVehicleForm(phone, {plateNumber: 'B12345', vinTail6: '204518'});
+  await phone.pressButton('Province: 京');
+  await phone.auditScreen('province-sheet');
+  await phone.chooseOption('鲁 Shandong');
+  await phone.pressButton('Plate type: Small car');
+  await phone.auditScreen('plate-type-sheet');
+  await phone.chooseOption('Motorcycle');
+
+  await expect(phone.getButton('Province: 鲁')).toBeVisible();
+  await expect(phone.getButton('Plate type: Motorcycle')).toBeVisible();
+});
+
 test('acceptance check 2: owner mismatch', async ({server, phone}) => {
   const {link} = await importVehicle(server, await createUser(server));
   await phone.signIn(await createUser(server));

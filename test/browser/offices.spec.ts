@@ -91,6 +91,7 @@ test('the markers follow the cards as the list scrolls', async ({phone}) => {
 test('filters by business, region and day', async ({phone}) => {
   await phone.pressButton(/^Find an office/);
   await phone.pressButton('Business');
+  await phone.auditScreen('business-sheet');
   await phone.chooseOption('Exams');
   await phone.pressButton('Region');
   await phone.chooseOption('Qinghai');
@@ -98,6 +99,7 @@ test('filters by business, region and day', async ({phone}) => {
   await expect(getCards(phone)).toHaveCount(2);
 
   await phone.pressButton('Day');
+  await phone.auditScreen('day-sheet');
   await phone.chooseOption(/^Mon 8 Feb/);
   await expect(phone.getText('No office is open on Mon 8 Feb')).toBeVisible();
   await phone.auditScreen('locations-empty');

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 import {userSchema} from '../account/schemas';
+import {DEFERRAL_KINDS} from '../applications/kinds';
+import {idSchema} from '../common/schemas';
 import {licenceSchema} from '../licence/schemas';
 import {regionCodeSchema, regionFeatureSchema} from '../regions/schemas';
 import {vehicleSchema} from '../vehicles/schemas';
@@ -15,7 +17,7 @@ export const homeSchema = z.object({
     regions: z.array(regionCodeSchema),
   }),
   openBusiness: z.object({
-    deferralCount: z.int(),
+    deferrals: z.array(z.object({id: idSchema, kind: z.enum(DEFERRAL_KINDS)})),
     replacementCount: z.int(),
     examCount: z.int(),
     plateCount: z.int(),
@@ -23,6 +25,7 @@ export const homeSchema = z.object({
   invoiceRegions: z
     .array(regionCodeSchema)
     .describe("Where the user's unregistered vehicles can pick a plate"),
+  officeCount: z.int().describe("In the home region's province"),
   unreadCount: z.int(),
   regionFeatures: z
     .array(regionFeatureSchema)

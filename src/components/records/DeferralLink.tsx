@@ -4,10 +4,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   getDeferralEligibility,
+  getDeferralKind,
   type Licence,
   type Obligation,
 } from '@lutong/contract';
 import {useToday} from '../../hooks/useServerTime';
+import {useSavedHome} from '../../hooks/useStore';
 import {SPACE} from '../../theme/metrics';
 import {AppText} from '../basic/AppText';
 import {Touchable} from '../basic/Touchable';
@@ -17,7 +19,7 @@ interface DeferralLinkProps {
   obligation: Obligation;
 }
 
-/** Goes under the `ListRow` of a due date, and shows while that date can be deferred. */
+/** Goes under the `ListRow` of a due date, and leads to its open request or to a new one. */
 export function DeferralLink({
   licence,
   obligation,
@@ -25,18 +27,30 @@ export function DeferralLink({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  if (
-    getDeferralEligibility(licence, obligation, today).status !== 'eligible'
-  ) {
+  const openRequest = useSavedHome()?.openBusiness.deferrals.find(
+    ({kind}) => kind === getDeferralKind(obligation),
+  );
+  const {status} = getDeferralEligibility(licence, obligation, today);
+  if (!openRequest && status !== 'eligible') {
     return null;
   }
+
+  const label = openRequest
+    ? t('deferrals.status.in_progress')
+    : t('deferrals.shortcut');
   return (
     <Touchable
-      aria-label={`${t('deferrals.shortcut')}: ${t(`deadlines.${obligation}`)}`}
-      onPress={() => navigation.navigate('DeferralRequest', {obligation})}
+      aria-label={`${label}: ${t(`deadlines.${obligation}`)}`}
+      onPress={() =>
+        openRequest
+          ? navigation.navigate('ApplicationDetail', {
+              applicationId: openRequest.id,
+            })
+          : navigation.navigate('DeferralRequest', {obligation})
+      }
       style={styles.link}>
       <AppText variant="label" color="accent">
-        {t('deferrals.shortcut')}
+        {label}
       </AppText>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import {homeApi} from '../../api/home';
 import {ResourceScreen, StatusBarSpacer} from '../../components';
 import {useResource} from '../../hooks/useResource';
 import {ComingUp} from './components/ComingUp';
+import {DrivingBanNotice} from './components/DrivingBanNotice';
 import {FirstLinkCard} from './components/FirstLinkCard';
 import {HomeHeader} from './components/HomeHeader';
 import {ServiceTiles} from './components/ServiceTiles';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
               user={home.user}
               onCheckAgain={resource.refresh}
             />
+            <DrivingBanNotice licence={home.licence} />
             <FirstLinkCard home={home} />
             <ComingUp home={home} />
             <ServiceTiles home={home} />

@@ -46,13 +46,19 @@ function formatLicenceFact({home: {licence}, today, t}: FactInput): string {
     : t(`licence.status.${status}`);
 }
 
-function formatViolationsFact({home: {violations}, t}: FactInput): string {
+function formatViolationsFact({
+  home: {violations, vehicles},
+  t,
+}: FactInput): string {
   if (violations.unhandledCount > 0) {
     return t('home.facts.unhandled', {count: violations.unhandledCount});
   }
-  return violations.unpaidCount > 0
-    ? t('home.facts.unpaid', {count: violations.unpaidCount})
-    : t('home.facts.noViolations');
+  if (violations.unpaidCount > 0) {
+    return t('home.facts.unpaid', {count: violations.unpaidCount});
+  }
+  return vehicles.length > 0
+    ? t('home.facts.noViolations')
+    : t('home.facts.needsVehicle');
 }
 
 function formatDeferralsFact({
@@ -60,17 +66,20 @@ function formatDeferralsFact({
   today,
   t,
 }: FactInput): string {
-  const eligibleCount = OBLIGATIONS.filter(
-    obligation =>
-      licence &&
-      getDeferralEligibility(licence, obligation, today).status === 'eligible',
-  ).length;
-  if (openBusiness.deferralCount > 0) {
-    return t('home.facts.requests', {count: openBusiness.deferralCount});
+  const requestCount = openBusiness.deferrals.length;
+  if (requestCount > 0) {
+    return t('home.facts.requests', {count: requestCount});
   }
-  if (licence?.deferrals.length) {
+  if (!licence) {
+    return t('home.facts.needsLicence');
+  }
+  if (licence.deferrals.length > 0) {
     return t('home.facts.deferralsInForce', {count: licence.deferrals.length});
   }
+  const eligibleCount = OBLIGATIONS.filter(
+    obligation =>
+      getDeferralEligibility(licence, obligation, today).status === 'eligible',
+  ).length;
   return t('home.facts.deferrable', {count: eligibleCount});
 }
 
@@ -111,6 +120,7 @@ export const TILES: Tile[] = [
     tone: 'success',
     formatFact: ({home, language, t}) =>
       t('home.facts.locations', {
+        count: home.officeCount,
         region: getRegionName(home.user.homeRegion, [], language),
       }),
   },

@@ -67,12 +67,13 @@ export const HOME: Home = {
   licence: null,
   violations: {unhandledCount: 0, unpaidCount: 0, totalFine: 0, regions: []},
   openBusiness: {
-    deferralCount: 0,
+    deferrals: [],
     replacementCount: 0,
     examCount: 0,
     plateCount: 0,
   },
   invoiceRegions: [],
+  officeCount: 0,
   unreadCount: 0,
   regionFeatures: [],
 };

@@ -6,6 +6,7 @@ import {
   linkedLicenceQuery,
   type LicenceRecordRow,
 } from '../licence/licenceRecord';
+import {getInProvinceSql} from '../offices/offices';
 import {getProvinceSql} from '../regions/regionFilter';
 import {
   LINKED_VEHICLES_SQL,
@@ -46,6 +47,10 @@ const REGION_FEATURES_SQL = `
     select unnest(array[region, ${getProvinceSql('region')}])
     from (${RECORD_REGIONS_SQL}) records))`;
 
+const OFFICE_COUNT_SQL = `
+  select count(*) from offices
+  where active and ${getInProvinceSql(getProvinceSql('account.home_region'))}`;
+
 export const homeQuery: AccountQuery<HomeJson, Home> = {
   sql: `
     with invoice_regions as (${INVOICE_REGIONS_SQL}),
@@ -58,6 +63,7 @@ export const homeQuery: AccountQuery<HomeJson, Home> = {
       'violations', (${VIOLATION_SUMMARY_SQL}),
       'openBusiness', (${OPEN_BUSINESS_SQL}),
       'invoiceRegions', array(select region from invoice_regions),
+      'officeCount', (${OFFICE_COUNT_SQL}),
       'unreadCount', (select count(*) from reminders where account_id = account.id and not read),
       'regionFeatures', (${REGION_FEATURES_SQL}))`,
   toResult: (json, accountId, today) => ({

@@ -8,7 +8,8 @@ const OPEN_STATES_SQL = OPEN_APPLICATION_STATES.map(state => `'${state}'`).join(
 
 export const OPEN_BUSINESS_SQL = `
   select json_build_object(
-    'deferralCount', count(*) filter (where kind like 'defer%'),
+    'deferrals', coalesce(
+      json_agg(json_build_object('id', id, 'kind', kind)) filter (where kind like 'defer%'), '[]'),
     'replacementCount', count(*) filter (where kind like 'reissue%'),
     'examCount', (
       select count(*) from exam_bookings join exam_slots slot on slot.id = slot_id

@@ -23,7 +23,7 @@ const EXCEPTIONS_SQL = `(
 ) as exceptions`;
 
 /** A range, unlike a prefix comparison, can use the index on `region`. */
-function getInProvinceSql(provinceSql: string): string {
+export function getInProvinceSql(provinceSql: string): string {
   return `region between ${provinceSql} and left(${provinceSql}, 2) || '9999'`;
 }
 

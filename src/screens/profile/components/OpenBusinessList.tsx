@@ -12,7 +12,7 @@ export function OpenBusinessList({home}: {home: Home}): ReactNode {
     ['fines', violations.totalFine],
     [
       'applications',
-      openBusiness.deferralCount + openBusiness.replacementCount,
+      openBusiness.deferrals.length + openBusiness.replacementCount,
     ],
     ['deferrals', licence?.deferrals.length ?? 0],
     ['exams', openBusiness.examCount],
