@@ -13,6 +13,7 @@ import {DeviceContext} from './src/context/device';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {createAppStore} from './src/store/createAppStore';
 import {subscribeToDeviceState} from './src/store/deviceState';
+import {startPersistence} from './src/store/persistence';
 import type {Device} from './src/types/device';
 
 interface AppProps {
@@ -22,7 +23,10 @@ interface AppProps {
 }
 
 export default function App({device, httpAdapter}: AppProps): ReactNode {
-  const [store] = useState(() => createAppStore(device, httpAdapter));
+  const [{store, persistor}] = useState(() =>
+    createAppStore(device, httpAdapter),
+  );
+  useEffect(() => startPersistence(persistor), [persistor]);
   useEffect(
     () => subscribeToDeviceState(store.dispatch, device),
     [store, device],

@@ -1,5 +1,6 @@
 import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 import {
+  CLIENT_TIMEOUT_MS,
   refusalBodySchema,
   SERVER_TIME_HEADER,
   type RefusalBody,
@@ -28,6 +29,7 @@ export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
     return createFailure('offline');
   }
   const token = httpClient.getToken();
+  const sentAtMs = Date.now();
   const response = await httpClient.sendCall(call, signal).catch(() => null);
   // A late response must not reach, or sign out, the next user.
   if (httpClient.getToken() !== token) {
@@ -42,7 +44,10 @@ export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
     return createFailure('service_busy');
   }
 
-  dispatch(clockOffsetMeasured(serverTimeMs - Date.now()));
+  // A response that waited while the app was suspended carries an old time.
+  if (Date.now() - sentAtMs <= CLIENT_TIMEOUT_MS) {
+    dispatch(clockOffsetMeasured(serverTimeMs - Date.now()));
+  }
   if (response.status === 401) {
     dispatch(sessionEnded('expired'));
   }

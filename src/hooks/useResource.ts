@@ -45,7 +45,7 @@ function useSavedFallback<Data>(
   const saved = useStoreSelector(state => state.savedResponses[cacheKey]);
   const offsetMs = useStoreSelector(state => state.clock.offsetMs);
   const data =
-    query.currentData === undefined
+    query.currentData === undefined || saved?.isDerived
       ? (saved?.data as Data | undefined)
       : query.currentData;
   return {

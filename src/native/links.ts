@@ -20,7 +20,8 @@ async function openUrl(url: string): Promise<boolean> {
 }
 
 async function shareText(text: string): Promise<void> {
-  await Share.share({message: text});
+  // A share sheet that fails to open leaves the address on screen to copy.
+  await Share.share({message: text}).catch(() => undefined);
 }
 
 export const linkService: LinkService = {canOpenUrl, openUrl, shareText};

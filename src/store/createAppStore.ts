@@ -7,7 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {AxiosAdapter} from 'axios';
-import {persistReducer, persistStore} from 'redux-persist';
+import {persistReducer, persistStore, type Persistor} from 'redux-persist';
 import {sessionEnded} from '../api/actions';
 import {api} from '../api/api';
 import type {ThunkExtra} from '../api/baseQuery';
@@ -55,7 +55,7 @@ async function restoreSession(
 export function createAppStore(
   device: Device,
   httpAdapter?: AxiosAdapter,
-): Store<RootState> {
+): {store: Store<RootState>; persistor: Persistor} {
   const extraArgument: ThunkExtra = {
     httpClient: createHttpClient(
       device,
@@ -84,6 +84,8 @@ export function createAppStore(
         immutableCheck: false,
       }).concat(createSessionMiddleware(device.tokenStorage), api.middleware),
   });
-  persistStore(store, null, () => restoreSession(store, device.tokenStorage));
-  return store;
+  const persistor = persistStore(store, null, () =>
+    restoreSession(store, device.tokenStorage),
+  );
+  return {store, persistor};
 }

@@ -1,4 +1,9 @@
-import {combineSlices, isAnyOf, type UnknownAction} from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  createAction,
+  isAnyOf,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {sessionEnded} from '../api/actions';
 import {api} from '../api/api';
 import {clockSlice} from './clock';
@@ -24,6 +29,9 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 export const isSessionBoundary = isAnyOf(sessionStarted, sessionEnded);
 
+/** Drops what the server can send again. Drafts and the session stay. */
+export const savedDataCleared = createAction('savedData/cleared');
+
 /** The one reset: only the slices named here outlive a session. */
 export function rootReducer(
   state: RootState | undefined,
@@ -32,6 +40,13 @@ export function rootReducer(
   if (state && isSessionBoundary(action)) {
     const {runtime, preferences, clock} = state;
     return combinedReducer({runtime, preferences, clock}, action);
+  }
+  if (state && savedDataCleared.match(action)) {
+    return {
+      ...state,
+      savedResponses: savedResponsesSlice.getInitialState(),
+      savedOffices: savedOfficesSlice.getInitialState(),
+    };
   }
   return combinedReducer(state, action);
 }

@@ -6,10 +6,11 @@ import {
 import {getCacheKey} from '../api/api';
 import type {ApiError} from '../api/baseQuery';
 import {officesApi} from '../api/offices';
+import {listResponseUpdates} from './responseUpdates';
 
 // Android may fail to read back a stored value above 2 MB, and a Chinese
-// character takes three bytes.
-const MAX_TOTAL_LENGTH = 600_000;
+// character takes three bytes. `savedOffices` and the drafts share that value.
+const MAX_TOTAL_LENGTH = 450_000;
 const MAX_PAGED_LENGTH = 150_000;
 // Its request holds the user's position. `savedOffices` keeps the result instead.
 const OFFICE_LIST_QUERY = officesApi.listLocationPages.name;
@@ -19,6 +20,8 @@ export interface SavedResponse {
   /** By the phone's clock, in Unix milliseconds. */
   savedAt: number;
   jsonLength: number;
+  /** Updated from another endpoint's response, so newer than the query's own. */
+  isDerived?: boolean;
 }
 
 type SavedResponses = Record<string, SavedResponse>;
@@ -42,6 +45,14 @@ function isQueryFulfilled(
   return action.type === 'api/executeQuery/fulfilled';
 }
 
+function isRequestFulfilled(
+  action: UnknownAction,
+): action is QueryAction<unknown> {
+  return (
+    isQueryFulfilled(action) || action.type === 'api/executeMutation/fulfilled'
+  );
+}
+
 function isQueryRejected(
   action: UnknownAction,
 ): action is QueryAction<ApiError | undefined> {
@@ -55,6 +66,31 @@ function limitPages(pages: unknown[]): unknown[] {
     length += JSON.stringify(page).length;
     return index === 0 || length <= MAX_PAGED_LENGTH;
   });
+}
+
+function saveResponse(
+  state: SavedResponses,
+  cacheKey: string,
+  response: Omit<SavedResponse, 'jsonLength'>,
+): void {
+  state[cacheKey] = {
+    ...response,
+    jsonLength: JSON.stringify([cacheKey, response]).length,
+  };
+}
+
+function applyResponseUpdates(
+  state: SavedResponses,
+  action: QueryAction<unknown>,
+): void {
+  for (const update of listResponseUpdates(action)) {
+    const saved = update.isReplacement ? undefined : state[update.cacheKey];
+    const data = update.updateData(saved?.data);
+    const savedAt = saved?.savedAt ?? action.meta.fulfilledTimeStamp;
+    if (data !== undefined) {
+      saveResponse(state, update.cacheKey, {data, savedAt, isDerived: true});
+    }
+  }
 }
 
 function evictOldest(state: SavedResponses): void {
@@ -88,11 +124,13 @@ export const savedResponsesSlice = createSlice({
         const data = payload?.pages
           ? {pages: limitPages(payload.pages)}
           : payload;
-        state[meta.arg.queryCacheKey] = {
+        saveResponse(state, meta.arg.queryCacheKey, {
           data,
           savedAt: meta.fulfilledTimeStamp,
-          jsonLength: JSON.stringify(data).length,
-        };
+        });
+      })
+      .addMatcher(isRequestFulfilled, (state, action) => {
+        applyResponseUpdates(state, action);
         evictOldest(state);
       })
       .addMatcher(isQueryRejected, (state, {payload, meta}) => {

@@ -1,6 +1,9 @@
-import {Component, type ReactNode} from 'react';
+import {Component, useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {api} from '../../api/api';
+import {useStoreDispatch} from '../../hooks/useStore';
+import {savedDataCleared} from '../../store/rootReducer';
 import {useColors} from '../../theme/themes';
 import {Button} from '../basic/Button';
 import {EmptyState} from '../feedback/EmptyState';
@@ -8,6 +11,14 @@ import {EmptyState} from '../feedback/EmptyState';
 function CrashMessage({onRetry}: {onRetry(): void}): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
+  const dispatch = useStoreDispatch();
+
+  // A saved response that caused the error would repeat it at every launch.
+  useEffect(() => {
+    dispatch(savedDataCleared());
+    dispatch(api.util.resetApiState());
+  }, [dispatch]);
+
   return (
     <View style={[styles.page, {backgroundColor: colors.page}]}>
       <EmptyState

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   findDeferral,
   getDeferralEligibility,
@@ -42,7 +43,13 @@ export function useDeferralOverview(): Resource<DeferralOverview> {
     query: {filter: 'open'},
   });
   // Without the list the planner still works: the server refuses a second request.
-  const openApplications = applications.data ?? (applications.error && []);
+  // The failure is kept during a retry, which would otherwise unmount the form.
+  const [hasListFailed, setHasListFailed] = useState(false);
+  if (applications.error && !hasListFailed) {
+    setHasListFailed(true);
+  }
+  const openApplications =
+    applications.data ?? (hasListFailed ? [] : undefined);
 
   return {
     data: home.data &&
