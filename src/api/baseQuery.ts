@@ -3,21 +3,14 @@ import {
   CLIENT_TIMEOUT_MS,
   refusalBodySchema,
   SERVER_TIME_HEADER,
-  type RefusalBody,
 } from '@lutong/contract';
 import {clockOffsetMeasured, sessionEnded} from './actions';
+import {createApiError, type ApiError} from './apiError';
 import type {ApiCall, HttpClient} from './httpClient';
-
-/** A refusal, or one of the phone's own codes: `offline` or `service_busy`. */
-export type ApiError = RefusalBody;
 
 export interface ThunkExtra {
   httpClient: HttpClient;
   isOnline(): boolean;
-}
-
-function createFailure(code: string): {error: ApiError} {
-  return {error: {code, message: code}};
 }
 
 export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
@@ -26,22 +19,22 @@ export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
 ) => {
   const {httpClient, isOnline} = extra as ThunkExtra;
   if (!isOnline()) {
-    return createFailure('offline');
+    return {error: createApiError('offline')};
   }
   const token = httpClient.getToken();
   const sentAtMs = Date.now();
   const response = await httpClient.sendCall(call, signal).catch(() => null);
   // A late response must not reach, or sign out, the next user.
   if (httpClient.getToken() !== token) {
-    return createFailure('session_expired');
+    return {error: createApiError('session_expired')};
   }
   if (!response) {
-    return createFailure(isOnline() ? 'service_busy' : 'offline');
+    return {error: createApiError(isOnline() ? 'service_busy' : 'offline')};
   }
   // Without this header, a proxy or a captive portal wrote the response.
   const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
   if (!serverTimeMs) {
-    return createFailure('service_busy');
+    return {error: createApiError('service_busy')};
   }
 
   // A response that waited while the app was suspended carries an old time.
@@ -57,5 +50,5 @@ export const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
   const refusal = refusalBodySchema.safeParse(response.data);
   return refusal.success
     ? {error: refusal.data}
-    : createFailure('service_busy');
+    : {error: createApiError('service_busy')};
 };

@@ -21,6 +21,7 @@ export * from './form/ChoiceCard';
 export * from './form/ChoiceChip';
 export * from './form/FieldFrame';
 export * from './form/FormTextField';
+export * from './form/PickerField';
 export * from './form/SegmentedControl';
 export * from './form/SelectField';
 export * from './form/StepHeading';

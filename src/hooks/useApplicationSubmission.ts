@@ -1,11 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import type {Application, ApplicationRequest} from '@lutong/contract';
+import {createApiError} from '../api/apiError';
 import {applicationsApi} from '../api/applications';
-import type {ApiError} from '../api/baseQuery';
 import type {Attachments} from './useAttachments';
 import {useSubmission, type SubmissionStatus} from './useSubmission';
 
-const UPLOAD_ERROR: ApiError = {code: 'attachment_missing', message: ''};
+const UPLOAD_ERROR = createApiError('attachment_missing');
 
 export interface ApplicationSubmission extends SubmissionStatus {
   /** Set once the server has accepted the request. */
@@ -55,7 +55,7 @@ export function useApplicationSubmission(
       });
       setApplication(data);
       if (error) {
-        attachments.forgetMissingUploads(error);
+        attachments.clearMissingUploads(error);
       }
     },
   };

@@ -1,11 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
 import {nanoid} from '@reduxjs/toolkit';
-import type {ApiError} from '../api/baseQuery';
+import {toApiError, type ApiError} from '../api/apiError';
 import {photosApi} from '../api/photos';
 import {useDevice} from '../context/device';
 import type {FormPhoto, UpdatePhotos} from '../types/attachments';
 import type {LocalPhoto} from '../types/device';
-import {toApiError} from './useResource';
 import {useStoreDispatch} from './useStore';
 
 export interface UploadStatus {
@@ -22,8 +21,8 @@ export interface Attachments {
   uploadPhoto(photo: FormPhoto): Promise<string | null>;
   /** Resolves with every attachment id, or with null when a photo has none. */
   uploadAll(): Promise<string[] | null>;
-  /** After a refused submission, forgets the uploads that the server has deleted. */
-  forgetMissingUploads(error: ApiError): void;
+  /** After a refused submission, clears the ids of uploads that the server has deleted. */
+  clearMissingUploads(error: ApiError): void;
 }
 
 function patchPhoto(
@@ -122,7 +121,7 @@ export function useAttachments(
       const ids = await Promise.all(photos.map(uploadPhoto));
       return ids.every(id => id !== null) ? ids : null;
     },
-    forgetMissingUploads({details}) {
+    clearMissingUploads({details}) {
       const missingIds = details?.attachmentIds?.split(',') ?? [];
       photos
         .filter(

@@ -6,8 +6,8 @@ import type {
   TypedUseQuery,
 } from '@reduxjs/toolkit/query/react';
 import type {Page} from '@lutong/contract';
+import {toApiError, type ApiError} from '../api/apiError';
 import {getCacheKey, type BaseQuery} from '../api/api';
-import type {ApiError} from '../api/baseQuery';
 import {useStoreSelector} from './useStore';
 
 export interface Resource<Data> {
@@ -30,12 +30,6 @@ interface QueryState<Data> {
   error?: ApiError | SerializedError;
   isFetching: boolean;
   refetch(): Promise<unknown>;
-}
-
-export function toApiError(
-  error: ApiError | SerializedError | undefined,
-): ApiError | undefined {
-  return error && {code: 'internal_error', message: '', ...error};
 }
 
 function useSavedFallback<Data>(

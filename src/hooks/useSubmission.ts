@@ -2,11 +2,10 @@ import {useRef, useState} from 'react';
 import {nanoid} from '@reduxjs/toolkit';
 import type {TypedUseMutation} from '@reduxjs/toolkit/query/react';
 import type {RefusalCode} from '@lutong/contract';
+import {toApiError, type ApiError} from '../api/apiError';
 import type {BaseQuery} from '../api/api';
-import type {ApiError} from '../api/baseQuery';
 import {useDevice} from '../context/device';
 import {formatApiError, formatRefusalHint} from '../i18n/format';
-import {toApiError} from './useResource';
 
 export type Outcome<Data> =
   {data: Data; error?: undefined} | {data?: undefined; error: ApiError};
@@ -30,8 +29,11 @@ export function useSubmission<Data, Request>(endpoint: {
   const [sendMutation, {isLoading}] = endpoint.useMutation();
   const [error, setError] = useState<ApiError>();
   const idempotencyKey = useRef(nanoid());
+  const pendingOutcomes = useRef(
+    new Map<string, Promise<Outcome<Data>>>(),
+  ).current;
 
-  async function submit(request: Request): Promise<Outcome<Data>> {
+  async function sendRequest(request: Request): Promise<Outcome<Data>> {
     setError(undefined);
     const result = await sendMutation({
       idempotencyKey: idempotencyKey.current,
@@ -44,6 +46,16 @@ export function useSubmission<Data, Request>(endpoint: {
     setError(failure);
     device.triggerHaptic(failure ? 'error' : 'success');
     return failure ? {error: failure} : {data: result.data as Data};
+  }
+
+  // A second tap or the return key can arrive before the button is disabled.
+  function submit(request: Request): Promise<Outcome<Data>> {
+    const requestKey = JSON.stringify(request);
+    const outcome =
+      pendingOutcomes.get(requestKey) ??
+      sendRequest(request).finally(() => pendingOutcomes.delete(requestKey));
+    pendingOutcomes.set(requestKey, outcome);
+    return outcome;
   }
 
   return {

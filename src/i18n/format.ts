@@ -17,12 +17,16 @@ export function formatDate(date: IsoDate): string {
   return moment.utc(date).format(i18n.t('formats.date'));
 }
 
+export function isPhoneOnBeijingTime(instant: string | number): boolean {
+  return moment(instant).utcOffset() === BEIJING_OFFSET_MINUTES;
+}
+
 /** For official events, which are dated in Beijing time wherever the phone is. */
 export function formatOfficialTime(instant: string | number): string {
   const time = moment(instant)
     .utcOffset(BEIJING_OFFSET_MINUTES)
     .format(i18n.t('formats.dateTime'));
-  return moment(instant).utcOffset() === BEIJING_OFFSET_MINUTES
+  return isPhoneOnBeijingTime(instant)
     ? time
     : i18n.t('formats.beijingTime', {time});
 }
@@ -34,7 +38,7 @@ export function formatLocalTime(instant: string | number): string {
 /** When the Beijing day `date` ends on the phone's clock. Undefined in Beijing's zone. */
 export function formatLocalDeadline(date: IsoDate): string | undefined {
   const lastInstant = getBeijingDayStart(date).getTime() + DAY_MS - 1;
-  return moment(lastInstant).utcOffset() === BEIJING_OFFSET_MINUTES
+  return isPhoneOnBeijingTime(lastInstant)
     ? undefined
     : i18n.t('deferrals.localDeadline', {time: formatLocalTime(lastInstant)});
 }

@@ -3,8 +3,8 @@ import {
   type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type {ApiError} from '../api/apiError';
 import {getCacheKey} from '../api/api';
-import type {ApiError} from '../api/baseQuery';
 import {officesApi} from '../api/offices';
 import {listResponseUpdates} from './responseUpdates';
 

@@ -2,7 +2,7 @@ import {sessionEnded} from '../api/actions';
 import type {ThunkExtra} from '../api/baseQuery';
 import type {StoreDispatch} from './createAppStore';
 
-/** Wipes the phone at once. Offline, the server's session expires by itself. */
+/** Clears local data at once. Offline, the server's session expires by itself. */
 export function signOut(
   dispatch: StoreDispatch,
   _getState: unknown,

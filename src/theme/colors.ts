@@ -54,7 +54,7 @@ export const DARK_COLORS: Colors = {
 };
 
 export const LOGO_COLORS = {
-  ground: LIGHT_COLORS.primary,
+  background: LIGHT_COLORS.primary,
   road: LIGHT_COLORS.onPrimary,
   markings: LIGHT_COLORS.accent,
 };

@@ -7,12 +7,12 @@ export interface PlateColors {
   isHorizontal?: boolean;
 }
 
-function createSolidPlate(text: string, ground: string): PlateColors {
+function createSolidPlate(text: string, background: string): PlateColors {
   return {
     text,
     stops: [
-      [0, ground],
-      [1, ground],
+      [0, background],
+      [1, background],
     ],
   };
 }

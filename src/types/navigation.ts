@@ -17,7 +17,7 @@ export type TabParams = {
 };
 
 /** Why the user needs an office. */
-export interface OfficeErrand {
+export interface OfficeVisitPurpose {
   business?: Feature;
   region?: string;
   dueDate?: IsoDate;
@@ -47,7 +47,7 @@ export type StackParams = {
   Replacement: {rejected: ReplacementApplication} | undefined;
   ApplicationDetail: {applicationId: string};
 
-  Locations: OfficeErrand | undefined;
+  Locations: OfficeVisitPurpose | undefined;
   Office: {
     officeId: string;
     dueDate?: IsoDate;

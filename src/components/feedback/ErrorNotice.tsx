@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {RefusalCode} from '@lutong/contract';
-import type {ApiError} from '../../api/baseQuery';
+import type {ApiError} from '../../api/apiError';
 import type {Gate} from '../../hooks/useActionBlocker';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useCurrentUser} from '../../hooks/useStore';

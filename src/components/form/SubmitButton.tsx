@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
+import {createApiError} from '../../api/apiError';
 import {useActionBlocker, type Gate} from '../../hooks/useActionBlocker';
 import type {SubmissionStatus} from '../../hooks/useSubmission';
 import {Button, type ButtonProps} from '../basic/Button';
@@ -26,7 +27,7 @@ export function SubmitButton({
       {blocker && (
         <ErrorNotice
           tone="warning"
-          error={{code: blocker, message: blocker}}
+          error={createApiError(blocker)}
           gate={gate}
         />
       )}

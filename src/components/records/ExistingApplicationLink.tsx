@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {ApiError} from '../../api/baseQuery';
+import type {ApiError} from '../../api/apiError';
 import {Button} from '../basic/Button';
 
 /** Opens the application that a refusal names, if it names one. */

@@ -8,8 +8,9 @@ import {ProofStep} from './components/steps/ProofStep';
 import {ReasonStep} from './components/steps/ReasonStep';
 import {ReviewStep} from './components/steps/ReviewStep';
 import {TypeStep, type TypeStepProps} from './components/steps/TypeStep';
+import {getDeferralOption} from './deferralOptions';
 import {useDeferralDraft} from './useDeferralDraft';
-import {getDeferralOption, useDeferralOverview} from './useDeferralOverview';
+import {useDeferralOverview} from './useDeferralOverview';
 
 function RequestSteps(props: TypeStepProps): ReactNode {
   const {overview, licence, obligation} = props;

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {DateRange} from '@lutong/contract';
 import {formatDate} from '../../i18n/format';
-import type {DeferralOption} from './useDeferralOverview';
+import type {DeferralOption} from './deferralOptions';
 
 export function formatOptionStatus(
   option: DeferralOption,

@@ -13,7 +13,9 @@ export function ExamBookingScreen({
 }: ScreenProps<'ExamBooking'>): ReactNode {
   const {t} = useTranslation();
   const {choices, setChoices, sites, dates, slots, slot} = useExamSelection();
-  const booking = useBookExam(() => navigation.popTo('Exams'));
+  const booking = useBookExam(
+    () => navigation.isFocused() && navigation.popTo('Exams'),
+  );
   const {subject, siteId, date} = choices;
 
   function changeChoices(nextChoices: ExamChoices): void {

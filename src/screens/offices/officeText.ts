@@ -1,6 +1,5 @@
 import moment from 'moment';
 import {
-  BEIJING_OFFSET_MINUTES,
   countDaysUntil,
   formatMinuteOfDay,
   getBeijingDate,
@@ -15,6 +14,7 @@ import {
   type OpeningInterval,
 } from '@lutong/contract';
 import {i18n} from '../../i18n';
+import {isPhoneOnBeijingTime} from '../../i18n/format';
 import type {Tone} from '../../theme/colors';
 import type {OfficeDistance} from '../../types/navigation';
 
@@ -80,7 +80,7 @@ export function formatUnconfirmed(days: DaySchedule[]): string | undefined {
 
 /** A note for a phone that is set to another time zone. */
 export function formatTimeZoneNote(): string | undefined {
-  return moment().utcOffset() === BEIJING_OFFSET_MINUTES
+  return isPhoneOnBeijingTime(Date.now())
     ? undefined
     : i18n.t('offices.hours.beijingTime');
 }

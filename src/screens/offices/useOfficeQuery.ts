@@ -5,8 +5,9 @@ import {
   type Coordinates,
   type RequestInput,
 } from '@lutong/contract';
+import {toApiError} from '../../api/apiError';
 import {officesApi} from '../../api/offices';
-import {toApiError, type PagedResource} from '../../hooks/useResource';
+import type {PagedResource} from '../../hooks/useResource';
 import type {LoadedOffices} from '../../store/savedOffices';
 import type {OfficeFilters} from './officeFilters';
 import {hasNearbyOffice} from './officeOrder';

@@ -34,7 +34,7 @@ export function PlatePickScreen({
 
   const openPlatePick = form.handleSubmit(async body => {
     const {data} = await lookup.submit({body});
-    if (data) {
+    if (data && navigation.isFocused()) {
       form.reset(body);
       navigation.navigate('PlateCandidates', {pickId: data.id});
     }

@@ -57,7 +57,9 @@ export function AddVehicleScreen({
         t('vehicles.linked', {plate: formatPlateNumber(data.plateNumber)}),
       );
       allowLeaving();
-      navigation.popTo('Vehicles');
+      if (navigation.isFocused()) {
+        navigation.popTo('Vehicles');
+      }
     } else if (error.code === 'vin_tail_incorrect') {
       form.setFocus('vinTail6');
     }

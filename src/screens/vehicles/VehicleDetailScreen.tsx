@@ -86,7 +86,7 @@ export function VehicleDetailScreen({
 
   async function unlinkVehicle(vehicle: Vehicle): Promise<void> {
     const outcome = await unlinking.confirmAndUnlink(vehicle);
-    if (outcome?.data) {
+    if (outcome?.data && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -16,6 +16,7 @@ import {
   UploadProgress,
 } from '../../../components';
 import {useShowToast} from '../../../context/toast';
+import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useCurrentUser} from '../../../hooks/useStore';
 import {useSubmission} from '../../../hooks/useSubmission';
 import type {LocalPhoto} from '../../../types/device';
@@ -34,6 +35,7 @@ export function FacePhotoStep({
   const [progress, setProgress] = useState(0);
   const [hasPressedSubmit, setHasPressedSubmit] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {allowLeaving} = useDiscardGuard(photo !== undefined);
 
   async function submitPhoto(): Promise<void> {
     setHasPressedSubmit(true);
@@ -45,8 +47,9 @@ export function FacePhotoStep({
       return;
     }
     showToast(t('register.submitted'));
+    allowLeaving();
     // A first photo ends the registering phase, which opens Home by itself.
-    if (isReplacingPhoto) {
+    if (isReplacingPhoto && navigation.isFocused()) {
       navigation.goBack();
     }
   }

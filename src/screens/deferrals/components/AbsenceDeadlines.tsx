@@ -20,7 +20,7 @@ import {
   Section,
 } from '../../../components';
 import {formatDate} from '../../../i18n/format';
-import {getDeferralOption, type DeferralOverview} from '../useDeferralOverview';
+import {getDeferralOption, type DeferralOverview} from '../deferralOptions';
 import {OptionStatus} from './OptionStatus';
 import {RequestButtons} from './RequestButtons';
 

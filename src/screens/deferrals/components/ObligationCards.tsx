@@ -18,7 +18,7 @@ import {
   getDeferralOption,
   type DeferralOption,
   type DeferralOverview,
-} from '../useDeferralOverview';
+} from '../deferralOptions';
 import {useDraftBlocker} from '../useDraftBlocker';
 import {LocalDeadline} from './LocalDeadline';
 import {OptionStatus} from './OptionStatus';

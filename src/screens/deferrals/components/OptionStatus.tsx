@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {isOverdueByOverAYear, type IsoDate} from '@lutong/contract';
 import {Button, FindOfficeButton, Notice} from '../../../components';
-import {useToday} from '../../../hooks/useServerTime';
 import {formatDate} from '../../../i18n/format';
 import type {Tone} from '../../../theme/colors';
 import {formatOptionStatus} from '../optionText';
-import type {DeferralOption} from '../useDeferralOverview';
+import type {DeferralOption} from '../deferralOptions';
+import {CancellationWarning} from './CancellationWarning';
 
 const STATUS_TONES: Record<DeferralOption['status'], Tone> = {
   eligible: 'success',
@@ -17,20 +16,6 @@ const STATUS_TONES: Record<DeferralOption['status'], Tone> = {
   no_date_left: 'danger',
   revoked: 'danger',
 };
-
-export function CancellationWarning({dueDate}: {dueDate: IsoDate}): ReactNode {
-  const {t} = useTranslation();
-  const today = useToday();
-  return (
-    isOverdueByOverAYear(dueDate, today) && (
-      <Notice
-        tone="warning"
-        title={t('deferrals.mayBeCancelled')}
-        detail={t('deferrals.mayBeCancelledHint')}
-      />
-    )
-  );
-}
 
 interface OptionStatusProps {
   option: DeferralOption;

@@ -5,7 +5,7 @@ import {AppText, Button, Column, Row} from '../../../components';
 import {useAskConfirmation} from '../../../context/dialog';
 import {useStoreDispatch, useStoreSelector} from '../../../hooks/useStore';
 import {draftDeleted} from '../../../store/deferralDrafts';
-import type {DeferralOption} from '../useDeferralOverview';
+import type {DeferralOption} from '../deferralOptions';
 
 interface RequestButtonsProps {
   option: DeferralOption;

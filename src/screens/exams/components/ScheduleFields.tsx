@@ -1,12 +1,11 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ExamDate, ExamSiteList, ExamSubject, Page} from '@lutong/contract';
 import {
   FindOfficeButton,
   Notice,
-  PickerSheet,
+  PickerField,
   ResourcePlaceholder,
-  SelectField,
   type PickerOption,
 } from '../../../components';
 import type {Resource} from '../../../hooks/useResource';
@@ -32,7 +31,7 @@ function ScheduleField({
   onChange,
 }: ScheduleFieldProps): ReactNode {
   const {t} = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   if (options.length === 0) {
     return (
       <Notice
@@ -44,22 +43,12 @@ function ScheduleField({
     );
   }
   return (
-    <>
-      <SelectField
-        label={label}
-        value={options.find(option => option.value === value)?.label}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <PickerSheet
-          title={label}
-          options={options}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <PickerField
+      label={label}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 

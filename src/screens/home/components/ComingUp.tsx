@@ -48,7 +48,7 @@ function DeadlineRow({
   );
 }
 
-/** Every due date, most urgent first. Only distant ones are ever folded away. */
+/** Every due date, most urgent first. Only distant ones are ever collapsed. */
 export function ComingUp({home}: {home: Home}): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
@@ -57,7 +57,7 @@ export function ComingUp({home}: {home: Home}): ReactNode {
   const urgentCount = deadlines.filter(
     ({date}) => getUrgency(date, today) !== 'later',
   ).length;
-  const foldedCount = Math.max(urgentCount, MIN_VISIBLE_COUNT);
+  const collapsedCount = Math.max(urgentCount, MIN_VISIBLE_COUNT);
   if (deadlines.length === 0) {
     return null;
   }
@@ -66,7 +66,7 @@ export function ComingUp({home}: {home: Home}): ReactNode {
     <Section title={t('home.comingUp')}>
       <ListGroup>
         {deadlines
-          .slice(0, isExpanded ? undefined : foldedCount)
+          .slice(0, isExpanded ? undefined : collapsedCount)
           .map(deadline => (
             <Fragment key={`${deadline.kind}:${deadline.vehicle?.id}`}>
               <DeadlineRow deadline={deadline} />
@@ -78,7 +78,7 @@ export function ComingUp({home}: {home: Home}): ReactNode {
               )}
             </Fragment>
           ))}
-        {deadlines.length > foldedCount && (
+        {deadlines.length > collapsedCount && (
           <Button
             variant="link"
             label={

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import {useResource} from '../../../hooks/useResource';
 import {HANDOVER_METHODS, type ReplacementForm} from '../replacementForm';
-import {PickerField} from './PickerField';
+import {FormPickerField} from './FormPickerField';
 
 function OfficeField({
   form,
@@ -33,7 +33,7 @@ function OfficeField({
     return <Notice tone="warning" title={t('replacement.noOffice')} />;
   }
   return (
-    <PickerField
+    <FormPickerField
       form={form}
       name="pickupOfficeId"
       label={t('replacement.office')}

@@ -5,20 +5,13 @@ import {
   formatPlateNumber,
   getTargetType,
   REPLACEMENT_KINDS,
-  REPLACEMENT_REASONS,
   type Home,
   type ReplacementKind,
 } from '@lutong/contract';
-import {
-  ChoiceCard,
-  ChoiceChip,
-  Column,
-  FieldFrame,
-  Row,
-} from '../../../components';
+import {ChoiceCard, Column, FieldFrame} from '../../../components';
 import {formatFieldError} from '../../../i18n/format';
 import {listTargets, type ReplacementForm} from '../replacementForm';
-import {PickerField} from './PickerField';
+import {FormPickerField} from './FormPickerField';
 
 export function ItemFields({
   form,
@@ -79,7 +72,7 @@ export function ItemFields({
         </Column>
       </FieldFrame>
       {vehicles.length > 0 && (
-        <PickerField
+        <FormPickerField
           form={form}
           name="targetId"
           label={t('replacement.vehicle')}
@@ -92,33 +85,5 @@ export function ItemFields({
         />
       )}
     </>
-  );
-}
-
-export function ReasonField({form}: {form: ReplacementForm}): ReactNode {
-  const {t} = useTranslation();
-  const {field, fieldState} = useController({
-    control: form.control,
-    name: 'reason',
-  });
-  return (
-    <FieldFrame
-      label={t('applications.reason')}
-      error={formatFieldError(fieldState.error)}>
-      <Row
-        role="radiogroup"
-        aria-label={t('applications.reason')}
-        gap="sm"
-        isWrapping>
-        {REPLACEMENT_REASONS.map(reason => (
-          <ChoiceChip
-            key={reason}
-            label={t(`applicationReasons.${reason}`)}
-            isSelected={field.value === reason}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
   );
 }

@@ -30,7 +30,8 @@ import {
   type ReplacementValues,
 } from '../replacementForm';
 import {HandoverFields} from './HandoverFields';
-import {ItemFields, ReasonField} from './ItemFields';
+import {ItemFields} from './ItemFields';
+import {ReasonField} from './ReasonField';
 
 interface ReplacementRequestFormProps {
   home: Home;

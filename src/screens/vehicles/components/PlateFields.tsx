@@ -22,7 +22,7 @@ const SHORTEST_PLATE_LENGTH = 7;
 const LONGEST_PLATE_LENGTH = 8;
 const MIN_NUMBER_FIELD_WIDTH = 140;
 
-/** Tidies `text` and moves its province, if it has one, into the picker. */
+/** Normalises `text` and moves its province, if it has one, into the picker. */
 export function setPlateNumber(form: VehicleForm, text: string): void {
   const compact = compactIdentifier(text);
   const hasPrefix = hasProvincePrefix(compact);

@@ -6,6 +6,7 @@ import {
   type RefusalCode,
   type Violation,
 } from '@lutong/contract';
+import {createApiError} from '../../../api/apiError';
 import {violationsApi} from '../../../api/violations';
 import {ErrorNotice, SubmitButton} from '../../../components';
 import {useAskConfirmation} from '../../../context/dialog';
@@ -63,9 +64,7 @@ export function ConfirmHandlingButton({
 
   return (
     <>
-      {refusal && (
-        <ErrorNotice error={{code: refusal, message: refusal}} gate={gate} />
-      )}
+      {refusal && <ErrorNotice error={createApiError(refusal)} gate={gate} />}
       <SubmitButton
         label={t('violations.confirm')}
         gate={gate}

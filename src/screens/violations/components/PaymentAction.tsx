@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {findPaymentRefusal, type ViolationDetail} from '@lutong/contract';
+import {createApiError} from '../../../api/apiError';
 import {violationsApi} from '../../../api/violations';
 import {ErrorNotice, Notice, SubmitButton} from '../../../components';
 import {useSubmission} from '../../../hooks/useSubmission';
@@ -80,7 +81,7 @@ export function PaymentAction({
     <>
       <ErrorNotice
         tone="warning"
-        error={{code: refusal, message: refusal}}
+        error={createApiError(refusal)}
         gate={getHandlingGate(violation)}
       />
       <CheckPaymentButton refresh={refresh} />

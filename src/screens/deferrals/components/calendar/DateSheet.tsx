@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {addToDate, type DateRange, type IsoDate} from '@lutong/contract';
 import {
   Button,
-  ChoiceChip,
   Column,
   IconButton,
   Row,
@@ -13,31 +12,7 @@ import {
 } from '../../../../components';
 import {getMonthStart, getYear, listMonths} from './calendarDates';
 import {DayGrid, MonthGrid} from './CalendarGrids';
-
-interface DateShortcutsProps {
-  shortcuts: {label: string; date: IsoDate}[];
-  value?: IsoDate;
-  onSelect(date: IsoDate): void;
-}
-
-export function DateShortcuts({
-  shortcuts,
-  value,
-  onSelect,
-}: DateShortcutsProps): ReactNode {
-  return (
-    <Row gap="sm" isWrapping>
-      {shortcuts.map(({label, date}) => (
-        <ChoiceChip
-          key={date}
-          label={label}
-          isSelected={date === value}
-          onPress={() => onSelect(date)}
-        />
-      ))}
-    </Row>
-  );
-}
+import {DateShortcuts, type DateShortcutsProps} from './DateShortcuts';
 
 export interface DateSheetProps extends DateShortcutsProps {
   title: string;

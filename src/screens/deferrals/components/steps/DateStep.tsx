@@ -13,7 +13,8 @@ import {AppText, Button, Column, TextField} from '../../../../components';
 import {useToday} from '../../../../hooks/useServerTime';
 import {formatDateError, formatRange} from '../../optionText';
 import {useDraftAutosave, type DraftEditor} from '../../useDeferralDraft';
-import {DateSheet, DateShortcuts} from '../calendar/DateSheet';
+import {DateSheet} from '../calendar/DateSheet';
+import {DateShortcuts} from '../calendar/DateShortcuts';
 import {DateChangeCard} from './DateChangeCard';
 import {StepButtons, StepScreen} from './StepScreen';
 

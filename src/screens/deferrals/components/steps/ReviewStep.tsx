@@ -24,8 +24,8 @@ import {formatDate, formatLocalDeadline} from '../../../../i18n/format';
 import type {DeferralStep} from '../../../../store/deferralDrafts';
 import {formatDateError} from '../../optionText';
 import type {DraftEditor} from '../../useDeferralDraft';
-import {getDeferralGate} from '../../useDeferralOverview';
-import {CancellationWarning} from '../OptionStatus';
+import {getDeferralGate} from '../../deferralOptions';
+import {CancellationWarning} from '../CancellationWarning';
 import {StepScreen} from './StepScreen';
 
 interface ReviewStepProps extends DraftEditor {

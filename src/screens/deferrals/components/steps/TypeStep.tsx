@@ -16,9 +16,10 @@ import {
   getDeferralGate,
   getDeferralOption,
   type DeferralOverview,
-} from '../../useDeferralOverview';
+} from '../../deferralOptions';
 import {useDraftBlocker} from '../../useDraftBlocker';
-import {CancellationWarning, OptionStatus} from '../OptionStatus';
+import {CancellationWarning} from '../CancellationWarning';
+import {OptionStatus} from '../OptionStatus';
 import {StepScreen} from './StepScreen';
 
 export interface TypeStepProps {
