@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Modal, Portal} from 'react-native-paper';
 import {useModalOverlay} from '../../hooks/useModalOverlay';
@@ -34,6 +34,7 @@ export function PhotoViewer({
           styles.fill,
           {backgroundColor: colors.heroEnd},
         ]}>
+        <StatusBar barStyle="light-content" />
         <Row isSpread isWrapping={false} style={styles.header}>
           <AppText variant="header" color="onHero" role="heading">
             {title}

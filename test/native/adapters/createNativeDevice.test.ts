@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 import Config from 'react-native-config';
 import {trigger} from 'react-native-haptic-feedback';
 import {findBestLanguageTag} from 'react-native-localize';
@@ -116,4 +116,13 @@ test.each([
 ])('the %s haptic triggers %s', (kind, expectedType) => {
   createNativeDevice().triggerHaptic(kind);
   expect(trigger).toHaveBeenLastCalledWith(expectedType);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s theme sets the colour scheme %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createNativeDevice().setColorScheme(theme);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });

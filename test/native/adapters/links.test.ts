@@ -27,3 +27,8 @@ test('shareText opens the share sheet with the text', async () => {
   await linkService.shareText('车管所');
   expect(Share.share).toHaveBeenCalledWith({message: '车管所'});
 });
+
+test('shareText resolves when the share sheet fails to open', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
+  await expect(linkService.shareText('车管所')).resolves.toBeUndefined();
+});
