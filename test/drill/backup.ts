@@ -3,6 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {isDeepStrictEqual, promisify} from 'node:util';
+import {CLIENT_TIMEOUT_MS} from '@lutong/contract';
 import {dumpDatabase} from '../server/support/dumpDatabase';
 import {callEndpoint} from '../support/apiClient';
 import {describeSchema} from '../support/describeSchema';
@@ -19,6 +20,13 @@ const COMPARED_ENDPOINTS = [
   'listPlateHolds',
   'listReminders',
 ];
+
+function callWithTimeout(origin: string, name, request) {
+  return callEndpoint(origin, name, {
+    ...request,
+    signal: AbortSignal.timeout(CLIENT_TIMEOUT_MS),
+  });
+}
 
 async function copyDatabase(sourceUrl: string, targetUrl: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'lutong-backup-'));
@@ -54,7 +62,7 @@ async function readResponses(origin: string, users) {
   const responses = [];
   for (const {token} of users.slice(0, COMPARED_USER_COUNT)) {
     for (const name of COMPARED_ENDPOINTS) {
-      responses.push(await callEndpoint(origin, name, {token}));
+      responses.push(await callWithTimeout(origin, name, {token}));
     }
   }
   return responses;
@@ -67,8 +75,8 @@ function countDifferences(expected: object, actual: object) {
 }
 
 async function submitApplication(origin: string, {token}) {
-  const {body} = await callEndpoint(origin, 'listVehicles', {token});
-  return callEndpoint(origin, 'submitApplication', {
+  const {body} = await callWithTimeout(origin, 'listVehicles', {token});
+  return callWithTimeout(origin, 'submitApplication', {
     token,
     body: {
       kind: 'reissue_sticker',
@@ -93,6 +101,7 @@ export async function checkBackup(deployment, source, users) {
     .whereRaw('rolname = current_user')
     .first();
 
+  const sourceServer = await deployment.startServer(source.databaseUrl);
   const {origin} = await deployment.startServer(restoredUrl);
   const responses = await readResponses(origin, users);
   const {status} = await submitApplication(origin, users[0]);
@@ -111,7 +120,10 @@ export async function checkBackup(deployment, source, users) {
     ),
     checkZero(
       'Those that differ from the original',
-      countDifferences(await readResponses(source.origin, users), responses),
+      countDifferences(
+        await readResponses(sourceServer.origin, users),
+        responses,
+      ),
     ),
     {
       name: 'Status of a new write to it',

@@ -20,6 +20,13 @@ export async function createDeployment() {
   );
   const gatewayUrl = `http://127.0.0.1:${gateway.port}`;
   const cleanups: (() => Promise<unknown>)[] = [gateway.close];
+  let closing: Promise<void> | undefined;
+
+  async function runCleanups() {
+    while (cleanups.length > 0) {
+      await cleanups.pop()();
+    }
+  }
 
   return {
     async createDatabase() {
@@ -62,10 +69,6 @@ export async function createDeployment() {
       cleanups.push(() => server.stop('SIGKILL'));
       return server;
     },
-    async close() {
-      for (const cleanUp of cleanups.splice(0).reverse()) {
-        await cleanUp();
-      }
-    },
+    close: () => (closing ??= runCleanups()),
   };
 }

@@ -52,11 +52,7 @@ async function runDrill(deployment, options): Promise<Check[]> {
     ...checkAttempts(client.attempts),
     checkZero('Unfinished journeys', errors.length),
     ...(await checkDatabase(context.db, facts)),
-    ...(await checkBackup(
-      deployment,
-      {databaseUrl, db: context.db, origin: origins[0]},
-      users,
-    )),
+    ...(await checkBackup(deployment, {databaseUrl, db: context.db}, users)),
   ];
 }
 

@@ -58,10 +58,11 @@ export function createWriteClient(origins: string[], {omitKeys}) {
       idempotencyKey: omitKeys ? undefined : randomUUID(),
     };
     const copyCount = writeCount % DUPLICATE_INTERVAL === 0 ? 2 : 1;
-    const [result] = await Promise.all(
+    const results = await Promise.all(
       Array.from({length: copyCount}, () => retryUntilFinal(name, request)),
     );
-    return result;
+    // A refusal is not stored, so the later copy may find a seat that was freed meanwhile.
+    return results.find(Boolean) ?? null;
   }
 
   return {attempts, sendWrite};
