@@ -40,7 +40,7 @@ describe.each(listReleases())('the phone storage of release %s', release => {
   );
 
   test('yields saved responses that fit the contract', async () => {
-    const store = createAppStore(await restoreDevice());
+    const {store} = createAppStore(await restoreDevice());
     await advanceTime();
     const savedResponses = Object.entries(store.getState().savedResponses);
     expect(savedResponses).not.toHaveLength(0);
