@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from 'react-native-paper';
 
 const MAX_SHOWN_COUNT = 99;
+const BADGE_SIZE = 20;
 
 /** Puts `count` on the corner of `children`, whose own label must state it. */
 export function CountBadge({
@@ -17,7 +18,10 @@ export function CountBadge({
       {children}
       {count > 0 && (
         <View style={styles.corner} aria-hidden>
-          <Badge size={20} allowFontScaling={false} style={styles.badge}>
+          <Badge
+            size={BADGE_SIZE}
+            allowFontScaling={false}
+            style={styles.badge}>
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Badge>
         </View>
@@ -34,5 +38,6 @@ const styles = StyleSheet.create({
     width: 40,
     pointerEvents: 'none',
   },
-  badge: {alignSelf: 'center', fontSize: 12},
+  // Paper divides the line height by the font scale, even when scaling is off.
+  badge: {alignSelf: 'center', fontSize: 12, lineHeight: BADGE_SIZE},
 });

@@ -30,6 +30,8 @@ interface ListRowProps {
   detail?: string;
   /** Text or an element at the end of the row. It wraps below when space is short. */
   value?: ReactNode;
+  /** An element at the end of the second line. */
+  detailValue?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   onPress?(): void;
@@ -39,6 +41,7 @@ export function ListRow({
   label,
   detail,
   value,
+  detailValue,
   icon,
   tone,
   onPress,
@@ -47,7 +50,7 @@ export function ListRow({
     <Row style={styles.row}>
       {icon && <IconDisc name={icon} tone={tone} size={36} />}
       <View style={styles.content}>
-        <Row isSpread style={styles.firstLine}>
+        <Row isSpread style={styles.line}>
           <AppText variant="label">{label}</AppText>
           {typeof value === 'string' ? (
             <AppText color="muted">{value}</AppText>
@@ -56,9 +59,12 @@ export function ListRow({
           )}
         </Row>
         {detail ? (
-          <AppText variant="caption" color="muted">
-            {detail}
-          </AppText>
+          <Row isSpread style={styles.line}>
+            <AppText variant="caption" color="muted">
+              {detail}
+            </AppText>
+            {detailValue}
+          </Row>
         ) : null}
       </View>
       {onPress && <Icon name="chevron-right" size={20} />}
@@ -75,5 +81,5 @@ const styles = StyleSheet.create({
   group: {paddingVertical: 0, gap: 0},
   row: {minHeight: CONTROL_HEIGHT, paddingVertical: SPACE.md},
   content: {flex: 1, gap: 2},
-  firstLine: {columnGap: SPACE.sm, rowGap: 2},
+  line: {columnGap: SPACE.sm, rowGap: 2},
 });

@@ -102,7 +102,7 @@ export const deferralRequest = {
   currentDate: 'Current due date',
   ifApproved: 'If approved',
   acknowledgement:
-    'I understand that I may not drive during the deferral, and must complete what is deferred by the new date.',
+    'I understand that I may not drive during the deferral, and must still meet the new due date.',
 };
 
 export const calendar = {

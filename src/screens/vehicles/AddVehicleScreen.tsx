@@ -51,7 +51,7 @@ export function AddVehicleScreen({
   }
 
   const linkVehicle = form.handleSubmit(async body => {
-    const {data, error} = await linking.submit({body});
+    const {data} = await linking.submit({body});
     if (data) {
       showToast(
         t('vehicles.linked', {plate: formatPlateNumber(data.plateNumber)}),
@@ -60,8 +60,6 @@ export function AddVehicleScreen({
       if (navigation.isFocused()) {
         navigation.popTo('Vehicles');
       }
-    } else if (error.code === 'vin_tail_incorrect') {
-      form.setFocus('vinTail6');
     }
   });
 

@@ -65,7 +65,7 @@ function VehicleDates({vehicle}: {vehicle: Vehicle}): ReactNode {
               icon={DEADLINE_ICONS[kind]}
               label={t(`deadlines.${kind}`)}
               detail={formatDate(date)}
-              value={<DueChip date={date} />}
+              detailValue={<DueChip date={date} />}
             />
           ))}
         </ListGroup>

@@ -13,6 +13,7 @@ import {
   FormTextField,
   ListGroup,
   ListRow,
+  Notice,
   RegionSheet,
   Row,
   Screen,
@@ -78,6 +79,13 @@ export function IdentityStep({onSaved}: {onSaved(): void}): ReactNode {
         title={t('register.detailsTitle')}
         hint={t('register.detailsHint')}
       />
+      {user?.verification === 'rejected' && (
+        <Notice
+          tone="warning"
+          title={t('verification.rejectedTitle')}
+          detail={user.rejectReason}
+        />
+      )}
       <Column gap="lg">
         <FormTextField
           control={control}

@@ -33,12 +33,9 @@ function DeadlineRow({
     <ListRow
       icon={DEADLINE_ICONS[kind]}
       label={t(`deadlines.${kind}`)}
-      detail={
-        vehicle
-          ? `${formatPlateNumber(vehicle.plateNumber)} · ${formatDate(date)}`
-          : formatDate(date)
-      }
-      value={<DueChip date={date} />}
+      value={vehicle && formatPlateNumber(vehicle.plateNumber)}
+      detail={formatDate(date)}
+      detailValue={<DueChip date={date} />}
       onPress={() =>
         vehicle
           ? navigation.navigate('VehicleDetail', {vehicleId: vehicle.id})

@@ -47,7 +47,7 @@ function ObligationRow({
     <ListRow
       {...heading}
       detail={lines.join('\n')}
-      value={licence.status !== 'revoked' && <DueChip date={dueDate} />}
+      detailValue={licence.status !== 'revoked' && <DueChip date={dueDate} />}
     />
   );
 }

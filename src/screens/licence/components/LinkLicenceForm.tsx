@@ -34,7 +34,7 @@ export function LinkLicenceForm(): ReactNode {
     linking,
     'file_number_incorrect',
   );
-  const {control, handleSubmit, formState, setFocus} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
     defaultValues: {isSameAsId: true, number: '', fileNumber: ''},
@@ -43,12 +43,10 @@ export function LinkLicenceForm(): ReactNode {
   const {allowLeaving} = useDiscardGuard(formState.isDirty);
 
   const linkLicence = handleSubmit(async body => {
-    const {data, error} = await linking.submit({body});
+    const {data} = await linking.submit({body});
     if (data) {
       allowLeaving();
       showToast(t('licence.linked'));
-    } else if (error.code === 'file_number_incorrect') {
-      setFocus('fileNumber');
     }
   });
 

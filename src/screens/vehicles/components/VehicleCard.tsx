@@ -64,6 +64,7 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
   return (
     <Swipeable renderRightActions={renderUnlinkAction} overshootRight={false}>
       <Pressable
+        role="none"
         accessible={false}
         importantForAccessibility="no"
         onPress={openDetail}

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
@@ -10,12 +11,17 @@ import {
   Screen,
   StepHeading,
 } from '../../../../components';
+import {useTextScaledSize} from '../../../../hooks/useTextScaledSize';
 import {formatRejectReason} from '../../../../i18n/format';
 import {
   DEFERRAL_STEPS,
   type DeferralDraft,
   type DeferralStep,
 } from '../../../../store/deferralDrafts';
+
+/** Above it, a pinned footer would cover half of the step. */
+const MAX_PINNED_FONT_SCALE = 1.5;
+const MIN_BUTTON_WIDTH = 90;
 
 interface StepScreenProps {
   step: DeferralStep;
@@ -31,8 +37,9 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactNode {
   const {t} = useTranslation();
+  const isPinned = useWindowDimensions().fontScale <= MAX_PINNED_FONT_SCALE;
   return (
-    <Screen footer={footer}>
+    <Screen footer={isPinned && footer}>
       <StepHeading
         stepNumber={DEFERRAL_STEPS.indexOf(step) + 1}
         stepCount={DEFERRAL_STEPS.length}
@@ -54,6 +61,7 @@ export function StepScreen({
           </AppText>
         </Row>
       )}
+      {!isPinned && <Column>{footer}</Column>}
     </Screen>
   );
 }
@@ -66,16 +74,17 @@ export function StepButtons({
   onContinue(): void;
 }): ReactNode {
   const {t} = useTranslation();
+  const minWidth = useTextScaledSize(MIN_BUTTON_WIDTH);
   return (
-    <Row>
-      <Column isFlexible>
+    <Row isWrapping>
+      <Column isFlexible style={{minWidth}}>
         <Button
           variant="secondary"
           label={t('deferralRequest.previous')}
           onPress={onPrevious}
         />
       </Column>
-      <Column isFlexible>
+      <Column isFlexible style={{minWidth}}>
         <Button label={t('common.continue')} onPress={onContinue} />
       </Column>
     </Row>
