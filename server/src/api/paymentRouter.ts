@@ -6,7 +6,7 @@ import {
   RETURN_PATH,
   SIGNATURE_HEADER,
 } from '../gateways/paymentProtocol';
-import {readTextBody} from './requestBody';
+import {readTextBody} from '../requestBody';
 import {createJsonHandler} from './router';
 
 /** The two addresses that each order gives to the payment authority. */

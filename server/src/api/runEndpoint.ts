@@ -18,8 +18,8 @@ import {
   type Services,
 } from '../features/common/context';
 import {parseOrRefuse, Refusal} from '../features/common/refusal';
+import {readJsonBody, readPhotoUpload} from '../requestBody';
 import {handlers} from './handlers';
-import {readJsonBody, readPhotoUpload} from './requestBody';
 
 /** `Handlers` ties each handler to its endpoint's types; here they are erased. */
 type UntypedHandler = (

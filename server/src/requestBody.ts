@@ -10,7 +10,7 @@ import {
   MAX_PHOTO_BYTES,
   PHOTO_FIELD_NAME,
 } from '@lutong/contract';
-import {createValidationRefusal, Refusal} from '../features/common/refusal';
+import {createValidationRefusal, Refusal} from './features/common/refusal';
 
 const MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + MAX_JSON_BODY_BYTES;
 
