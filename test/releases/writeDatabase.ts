@@ -67,14 +67,15 @@ test('writes the database fixture', async () => {
   const server = await startTestServer();
   try {
     const owner = await createRecordOwner(server);
-    writeFixture('server.json', {
+    const expectations = {
       token: owner.token,
       licenceRow: owner.licence.row,
       reviewerLogin: await createReviewer(server),
       claim: await addPendingClaim(server),
       calls: await recordCalls(owner, await completeBusiness(server, owner)),
-    });
+    };
     writeFixture('database.sql', dumpPortableSql(server.databaseUrl));
+    writeFixture('server.json', expectations);
   } finally {
     await server.close();
   }
