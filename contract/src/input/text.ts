@@ -17,6 +17,9 @@ const NON_NAME_CHARACTER =
 
 /** Used instead of NFKC normalisation, which has crash reports on Android. */
 export function toHalfWidth(text: string): string {
+  if (text.search(FULL_WIDTH_ASCII) === -1) {
+    return text;
+  }
   return text.replace(FULL_WIDTH_ASCII, character =>
     String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
   );

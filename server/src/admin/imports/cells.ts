@@ -4,6 +4,7 @@ import {
   createRequiredTextSchema,
   dateTextSchema,
   idNumberSchema,
+  isoDateSchema,
   MAX_NOTE_LENGTH,
   PLATE_TYPE_NAMES_ZH,
   PLATE_TYPES,
@@ -25,9 +26,7 @@ const DATE_WITH_TIME =
 const ABSENT_DATE =
   /^(|-|—|长期|长期有效|无|不需要|long[- ]?term|not required)$/i;
 
-// A million rows repeat a few thousand dates, and parsing one is slow.
-const MAX_CACHED_DATE_COUNT = 50_000;
-const dateCache = new Map<string, IsoDate>();
+const compiledIsoDateSchema = z.compile(isoDateSchema);
 
 export function rejectCell(context: z.RefinementCtx, cause: string): never {
   context.addIssue({code: 'custom', message: cause});
@@ -35,15 +34,11 @@ export function rejectCell(context: z.RefinementCtx, cause: string): never {
 }
 
 function parseDate(cell: string, context: z.RefinementCtx): IsoDate {
-  const cachedDate = dateCache.get(cell);
-  if (cachedDate) {
-    return cachedDate;
+  if (compiledIsoDateSchema.safeParse(cell).success) {
+    return cell;
   }
   const result = dateTextSchema.safeParse(cell.replace(MIDNIGHT_SUFFIX, ''));
   if (result.success) {
-    if (dateCache.size < MAX_CACHED_DATE_COUNT) {
-      dateCache.set(cell, result.data);
-    }
     return result.data;
   }
   if (YEAR_LAST_DATE.test(toHalfWidth(cell))) {
@@ -150,6 +145,7 @@ export function createChoiceCell<Value extends string>(
     .string()
     .transform(
       (cell, context) =>
+        values.find(value => value === cell) ??
         valuesByName.get(normalizeChoice(cell)) ??
         rejectCell(context, `Use one of ${[...values].sort().join(', ')}`),
     );

@@ -22,7 +22,7 @@ export interface StagingCheck {
 }
 
 /** Describes one kind of file. `runImport` does the rest. */
-export interface ImportKind<Row = unknown> {
+export interface ImportKind<Row extends object = object> {
   /** One key for each column. Every cell arrives as a trimmed string. */
   rowSchema: z.ZodType<Row> & {shape: object};
   /** Columns that a file may omit. Their cells arrive as empty strings. */
@@ -30,13 +30,16 @@ export interface ImportKind<Row = unknown> {
   headerAliases?: Record<string, string[]>;
   /** The SQL type of each column of the temporary table `staging`. */
   stagingColumns: Record<string, string>;
-  toStagingRow(row: Row, context: ImportContext): Record<string, StagedValue>;
+  /** Staging columns that are not simply the row's field of the same name. */
+  deriveColumns?(row: Row, context: ImportContext): Record<string, StagedValue>;
   /** Maps each staging column of the unique key to its column in the file. */
   key: Record<string, string>;
   checks?: StagingCheck[];
   mergeStaging(context: ImportContext): Promise<MergeCounts>;
 }
 
-export function defineImportKind<Row>(kind: ImportKind<Row>): ImportKind {
+export function defineImportKind<Row extends object>(
+  kind: ImportKind<Row>,
+): ImportKind {
   return kind;
 }

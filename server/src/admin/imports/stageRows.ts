@@ -33,7 +33,7 @@ function createRowParser(
   kind: ImportKind,
   header: Header,
   errors: RowError[],
-): (cells: string[], rowNumber: number) => unknown {
+): (cells: string[], rowNumber: number) => object | undefined {
   const cellIndexes = Object.keys(kind.rowSchema.shape).map(
     column => [column, header.columns.indexOf(column)] as const,
   );
@@ -78,8 +78,12 @@ function createCopyEncoder(
 
   function appendRow(cells: string[]): void {
     const row = parseRow(cells, rowNumber);
-    if (errors.length === 0) {
-      const staged = kind.toStagingRow(row, context);
+    if (row && errors.length === 0) {
+      // In place, because a spread of each row is far slower.
+      const staged = Object.assign(
+        row,
+        kind.deriveColumns?.(row, context) ?? {},
+      );
       chunk += `${rowNumber},${stagingColumns.map(column => formatCopyValue(staged[column])).join(',')}\n`;
     } else if (errors.length >= MAX_REPORTED_ERRORS) {
       assertNoRowErrors(errors);

@@ -36,10 +36,12 @@ export async function upsertStaging(
      from staging where ${sameKey}
        and row(${listValues('stored')}) is distinct from row(${listValues('staging')})`,
   );
+  // An index takes sorted keys faster.
   const added = await executeSql(
     db,
     `insert into ${table} (${columns.join(', ')}) select ${columns.join(', ')} from staging
-     where not exists (select from ${table} stored where ${sameKey})`,
+     where not exists (select from ${table} stored where ${sameKey})
+     order by ${keyColumns.join(', ')}`,
   );
   return {added, updated, skipped};
 }

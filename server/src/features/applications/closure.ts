@@ -1,3 +1,4 @@
+import type {Knex} from 'knex';
 import {
   APPLICATION_TERMS,
   getTargetType,
@@ -32,13 +33,13 @@ const IS_OBLIGATION_MET_SQL = `
 /** Each selects applications with the `cause` that makes them obsolete, or null. */
 const CAUSES_SQL = {
   licence: `
-    select application.id, application.state, case
+    select application.id, application.state, target_id, case
       when licence.status = 'revoked' then 'licence_revoked'
       when ${IS_OBLIGATION_MET_SQL} then 'obligation_met'
     end as cause
     from applications application join licences licence on licence.id = target_id`,
   vehicle: `
-    select application.id, application.state, case
+    select application.id, application.state, target_id, case
       when vehicle.owner_person_id <> application.person_id then 'vehicle_sold'
       when vehicle.status = 'scrapped' then 'vehicle_scrapped'
     end as cause
@@ -84,16 +85,18 @@ export async function closeApplications(
   });
 }
 
-/** Runs in an import's transaction, after the registry's rows have changed. */
+/** Runs in an import's transaction, after the rows of `targetIds` have changed. */
 export async function closeObsoleteApplications(
   context: Context,
   targetType: keyof typeof CAUSES_SQL,
+  targetIds: Knex.QueryBuilder,
 ): Promise<void> {
   const groups = await queryRows<{cause: ClosureCause; ids: string[]}>(
     context.db,
     `select cause, array_agg(id) as ids from (${CAUSES_SQL[targetType]}) checked
-     where state = any(:openStates) and cause is not null group by cause`,
-    {openStates: [...OPEN_APPLICATION_STATES]},
+     where target_id in :targetIds and state = any(:openStates) and cause is not null
+     group by cause`,
+    {targetIds, openStates: [...OPEN_APPLICATION_STATES]},
   );
   for (const {cause, ids} of groups) {
     await closeApplications(context, ids, cause);

@@ -12,6 +12,8 @@ type NewReminder = ReminderContent & {
 /**
  * A condition for every insert into `reminders`. It skips an account that is
  * being deleted, whose foreign key would otherwise fail the whole transaction.
+ * Over many rows, select the recipients in a materialized CTE first: the
+ * planner may otherwise lock every account before it joins or filters.
  */
 export function getAccountExistsSql(accountIdSql: string): string {
   return `exists (

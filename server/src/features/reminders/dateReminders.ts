@@ -19,7 +19,6 @@ type DeferredLicenceRow = LicenceRecordRow & {account_id: string | null};
 /**
  * `deadlinesSql` selects account_id, target_id, kind, due_date and plate_number.
  * A range of days, not an exact day, keeps a missed run from losing a reminder.
- * Without `materialized`, the planner locks every account before it filters.
  */
 function insertDateReminders(
   {db, now, today}: Context,

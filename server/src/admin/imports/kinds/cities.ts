@@ -21,7 +21,6 @@ export const cityImport = defineImportKind({
     name_en: ['英文名称'],
   },
   stagingColumns,
-  toStagingRow: row => row,
   key: {code: 'code'},
   mergeStaging: ({db}) =>
     upsertStaging(db, {

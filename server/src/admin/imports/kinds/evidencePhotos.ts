@@ -186,7 +186,7 @@ export const evidencePhotoImport = defineImportKind({
     files: 'jsonb',
     photo_ids: 'uuid[]',
   },
-  toStagingRow: row => ({number: row.number, files: JSON.stringify(row.files)}),
+  deriveColumns: row => ({files: JSON.stringify(row.files)}),
   key: {number: 'number'},
   checks: [
     {

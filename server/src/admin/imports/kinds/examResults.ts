@@ -24,8 +24,7 @@ export const examResultImport = defineImportKind({
     result: 'text',
     booking_id: 'uuid',
   },
-  toStagingRow: (row, {secrets}) => ({
-    ...row,
+  deriveColumns: (row, {secrets}) => ({
     person_id: secrets.getPersonId(row.candidate_id),
   }),
   key: {...examSlotKey.key, person_id: 'candidate_id'},

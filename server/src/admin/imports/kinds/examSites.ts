@@ -24,7 +24,6 @@ export const examSiteImport = defineImportKind({
     address: ['考场地址', '地址'],
   },
   stagingColumns,
-  toStagingRow: row => row,
   key: {code: 'code'},
   mergeStaging: ({db}) =>
     upsertStaging(db, {

@@ -20,7 +20,6 @@ export const examSlotImport = defineImportKind({
     capacity: 'integer',
     site_id: 'uuid',
   },
-  toStagingRow: row => row,
   key: examSlotKey.key,
   checks: [
     {

@@ -28,7 +28,6 @@ export const holidayImport = defineImportKind({
     name_en: ['英文名称'],
   },
   stagingColumns,
-  toStagingRow: row => row,
   key: {date: 'date'},
   mergeStaging: ({db}) =>
     upsertStaging(db, {

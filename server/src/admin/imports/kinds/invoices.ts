@@ -42,8 +42,7 @@ export const invoiceImport = defineImportKind({
     region: ['登记地', '地区', '行政区划', '行政区划代码'],
   },
   stagingColumns,
-  toStagingRow: (row, {secrets}) => ({
-    ...row,
+  deriveColumns: (row, {secrets}) => ({
     buyer_person_id: secrets.getPersonId(row.buyer_id),
   }),
   key: {vin: 'vin'},

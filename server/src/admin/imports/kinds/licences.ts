@@ -83,8 +83,7 @@ export const licenceImport = defineImportKind({
     as_of: ['数据截止时间', '截止时间', '数据日期', '更新时间'],
   },
   stagingColumns,
-  toStagingRow: (row, {secrets}) => ({
-    ...row,
+  deriveColumns: (row, {secrets}) => ({
     person_id: secrets.getPersonId(row.number),
   }),
   key: {person_id: 'number'},
@@ -103,7 +102,14 @@ export const licenceImport = defineImportKind({
       versionColumn: 'as_of',
     });
     await notifyHighPoints(context, context.db('staging').select('person_id'));
-    await closeObsoleteApplications(context, 'licence');
+    await closeObsoleteApplications(
+      context,
+      'licence',
+      context
+        .db('staging')
+        .joinRaw('join licences using (person_id)')
+        .select('id'),
+    );
     return counts;
   },
 });

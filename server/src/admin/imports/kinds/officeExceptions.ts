@@ -27,8 +27,7 @@ export const officeExceptionImport = defineImportKind({
     note: ['说明', '原因'],
   },
   stagingColumns,
-  toStagingRow: ({hours, note, ...row}) => ({
-    ...row,
+  deriveColumns: ({hours, note}) => ({
     intervals: hours && JSON.stringify(hours),
     note: note || null,
   }),

@@ -69,10 +69,9 @@ export const officeImport = defineImportKind({
     status: ['状态', '网点状态'],
   },
   stagingColumns,
-  toStagingRow({business_types, hours, ...row}) {
+  deriveColumns({business_types, hours, ...row}) {
     const {lat, lng} = convertDatum(row, row.datum, 'gcj02');
     return {
-      ...row,
       lat: lat.toFixed(6),
       lng: lng.toFixed(6),
       business_types: `{${business_types.join(',')}}`,

@@ -98,8 +98,7 @@ export const plateSeriesImport = defineImportKind({
     status: ['状态', '号段状态'],
   },
   stagingColumns: {...sharedColumns, first_digits: 'text', last_digits: 'text'},
-  toStagingRow: row => ({
-    ...row,
+  deriveColumns: row => ({
     template: toTemplate(row.first_number),
     first_digits: extractDigits(row.first_number),
     last_digits: extractDigits(row.last_number),

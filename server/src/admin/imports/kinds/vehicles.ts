@@ -110,8 +110,7 @@ export const vehicleImport = defineImportKind({
     ],
   },
   stagingColumns,
-  toStagingRow: (row, {secrets}) => ({
-    ...row,
+  deriveColumns: (row, {secrets}) => ({
     owner_person_id: secrets.getPersonId(row.owner_id),
   }),
   key: {vin: 'vin'},
@@ -132,7 +131,11 @@ export const vehicleImport = defineImportKind({
     });
     await endSellerLinks(context);
     await reconcilePlatesWithVehicles(context);
-    await closeObsoleteApplications(context, 'vehicle');
+    await closeObsoleteApplications(
+      context,
+      'vehicle',
+      context.db('staging').joinRaw('join vehicles using (vin)').select('id'),
+    );
     return counts;
   },
 });

@@ -83,16 +83,18 @@ async function reconcileStaging({db, now}: ImportContext): Promise<void> {
 async function announceViolations({db, now}: ImportContext): Promise<void> {
   await executeSql(
     db,
-    `insert into reminders (account_id, kind, target_id, details, created_at)
-     select link.account_id, 'new_violation', violation.id,
-       jsonb_build_object('plateNumber', violation.plate_number), :now
-     from staging
-     join violations violation using (number)
-     join vehicles vehicle on vehicle.id = violation.vehicle_id
-     join vehicle_links link on link.vehicle_id = vehicle.id
-     where staging.is_announced and ${OCCURRED_UNDER_OWNER_SQL}
-       and ${getAccountExistsSql('link.account_id')}
-     order by violation.occurred_at`,
+    `with announced as materialized (
+       select link.account_id, violation.id, violation.plate_number, violation.occurred_at
+       from staging
+       join violations violation using (number)
+       join vehicles vehicle on vehicle.id = violation.vehicle_id
+       join vehicle_links link on link.vehicle_id = vehicle.id
+       where staging.is_announced and ${OCCURRED_UNDER_OWNER_SQL}
+     )
+     insert into reminders (account_id, kind, target_id, details, created_at)
+     select account_id, 'new_violation', id, jsonb_build_object('plateNumber', plate_number), :now
+     from announced where ${getAccountExistsSql('account_id')}
+     order by occurred_at`,
     {now},
   );
 }
@@ -117,7 +119,6 @@ export const violationImport = defineImportKind({
     vin: 'text collate "C"',
     is_announced: 'boolean',
   },
-  toStagingRow: row => row,
   key: {number: 'number'},
   checks: [
     {
