@@ -133,6 +133,9 @@ test('a second user on the same phone sees nothing of the first', async ({
   await phone.signIn(await createUser(server, {name: '刘雨桐'}));
   await phone.setSwitch('Network', 'off');
   await phone.openTile('Vehicles');
+  await expect(phone.getText('No vehicles linked')).toBeVisible();
+  await phone.pressButton('Back');
+  await phone.openTile('Violations');
   await expect(phone.getText('Not loaded yet')).toBeVisible();
   await phone.auditScreen('never-loaded');
   expect(await readPhoneStorage(phone)).not.toMatch(/8K526|王晓明/);

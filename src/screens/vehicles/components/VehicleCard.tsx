@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 // Unlike React Native's, this Pressable is cancelled by a swipe.
@@ -64,26 +64,17 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
   return (
     <Swipeable renderRightActions={renderUnlinkAction} overshootRight={false}>
       <Pressable
-        role="none"
-        accessible={false}
-        importantForAccessibility="no"
+        accessibilityRole="button"
+        accessibilityActions={[
+          {name: 'activate'},
+          ...(isOnline ? [{name: 'unlink', label: t('vehicles.unlink')}] : []),
+        ]}
+        onAccessibilityAction={({nativeEvent}) =>
+          nativeEvent.actionName === 'unlink' ? unlinkVehicle() : openDetail()
+        }
         onPress={openDetail}
         style={({pressed}) => (pressed || isSubmitting) && styles.dimmed}>
-        {/* On iOS, that Pressable does not pass its actions to VoiceOver. */}
-        <View
-          accessible
-          accessibilityRole="button"
-          accessibilityActions={[
-            {name: 'activate'},
-            ...(isOnline
-              ? [{name: 'unlink', label: t('vehicles.unlink')}]
-              : []),
-          ]}
-          onAccessibilityAction={({nativeEvent}) =>
-            nativeEvent.actionName === 'unlink' ? unlinkVehicle() : openDetail()
-          }>
-          <VehicleSummary vehicle={vehicle} />
-        </View>
+        <VehicleSummary vehicle={vehicle} />
       </Pressable>
     </Swipeable>
   );
