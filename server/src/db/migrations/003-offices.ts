@@ -19,7 +19,7 @@ create table offices (
   weekly_hours jsonb not null,
   active boolean not null default true
 );
-create index on offices (region, code);
+create index on offices (region, code) where active;
 create index offices_nearest on offices using gist (unit_vector);
 
 -- Null intervals mark a cancelled exception.
