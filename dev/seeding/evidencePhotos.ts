@@ -3,7 +3,7 @@ import {importRows} from './importRows';
 import {drawJpeg} from './pictures';
 
 /** The rear of a car on a road. `scale` is its width as a share of the picture's. */
-export function drawRoadScene(scale: number): Promise<Buffer> {
+function drawRoadScene(scale: number): Promise<Buffer> {
   return drawJpeg(640, 480, (x, y) => {
     const carX = Math.abs(x - 0.5) / scale;
     const carY = (y - 0.4) / scale - 0.4;

@@ -47,7 +47,6 @@ export const adminSettingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
   SECRET_KEY: secretSchema,
 });
-export type AdminSettings = z.infer<typeof adminSettingsSchema>;
 
 const paymentSettingsSchema = z.object({
   PUBLIC_ORIGIN: secureUrlSchema,

@@ -81,7 +81,7 @@ export interface LinkService {
 
 export type HapticKind = 'success' | 'warning' | 'error' | 'selection';
 
-export interface MapMarker {
+interface MapMarker {
   id: string;
   title: string;
   gcj02: Coordinates;

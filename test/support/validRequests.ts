@@ -88,7 +88,7 @@ function buildRequestTable(owner) {
   };
 }
 
-export function hasInput({params, query, body, upload}) {
+function hasInput({params, query, body, upload}) {
   return Boolean(params || query || body || upload);
 }
 

@@ -3,7 +3,7 @@ import {idSchema, isoDateSchema, timestampSchema} from '../common/schemas';
 import {regionCodeSchema} from '../regions/schemas';
 
 export const EXAM_SUBJECTS = [1, 2, 3, 4] as const;
-export const examSubjectSchema = z.literal(EXAM_SUBJECTS);
+const examSubjectSchema = z.literal(EXAM_SUBJECTS);
 export type ExamSubject = z.infer<typeof examSubjectSchema>;
 
 const examSiteSchema = z.object({
@@ -12,7 +12,6 @@ const examSiteSchema = z.object({
   address: z.string(),
   subjects: z.array(examSubjectSchema).describe('Those with upcoming slots'),
 });
-export type ExamSite = z.infer<typeof examSiteSchema>;
 
 export const examSiteListSchema = z.object({
   region: regionCodeSchema.describe('Where the user takes exams'),

@@ -5,10 +5,7 @@ import type {Home} from './schemas';
 type HomeRecords = Omit<Home, 'regionFeatures'>;
 
 /** The regions of the records that `feature` acts on, else the home region. */
-export function listRelevantRegions(
-  home: HomeRecords,
-  feature: Feature,
-): string[] {
+function listRelevantRegions(home: HomeRecords, feature: Feature): string[] {
   const vehicleRegions = home.vehicles.map(row => row.registrationRegion);
   const licenceRegions = home.licence ? [home.licence.issueRegion] : [];
   const regionsByFeature: Record<Feature, string[]> = {

@@ -4,7 +4,7 @@ import {APPLICATION_STATES} from '../applications/states';
 import {idSchema, isoDateSchema, timestampSchema} from '../common/schemas';
 
 /** The facts of a reminder, from which each language builds its text. */
-export const reminderContentSchema = z.discriminatedUnion('kind', [
+const reminderContentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(['inspection_due', 'insurance_due']),
     details: z.object({plateNumber: z.string(), dueDate: isoDateSchema}),

@@ -13,8 +13,7 @@ export interface UserPosition extends Coordinates {
   accuracyMeters: number;
 }
 
-export type PositionProblem =
-  'requestable' | 'blocked' | 'disabled' | 'timeout';
+type PositionProblem = 'requestable' | 'blocked' | 'disabled' | 'timeout';
 
 type PositionState =
   | {status: 'located'; position: UserPosition}

@@ -34,7 +34,7 @@ const EDGE_JSON_VALUES = [
   {toString: 1},
 ];
 
-export function sampleValues(arbitrary, count: number) {
+function sampleValues(arbitrary, count: number) {
   return fc.sample(arbitrary, {seed: SEED, numRuns: count});
 }
 

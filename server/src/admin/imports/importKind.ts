@@ -14,7 +14,7 @@ export interface MergeCounts {
 
 export type StagedValue = string | number | boolean | null;
 
-export interface StagingCheck {
+interface StagingCheck {
   column: string;
   cause: string;
   /** An SQL condition on `staging` that is true for invalid rows. It may use `:now`. */

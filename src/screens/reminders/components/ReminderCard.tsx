@@ -57,13 +57,15 @@ export function ReminderCard({
     <Card onPress={onPress}>
       <Row>
         <IconDisc
-          name={KIND_ICONS[reminder.kind]}
+          name={KIND_ICONS[reminder.kind] ?? 'bell-outline'}
           tone={reminder.read ? 'muted' : 'accent'}
         />
         <Column gap="xs" isFlexible>
           <AppText color={reminder.read ? 'muted' : 'text'}>
             {t(`reminderMessages.${getReminderMessageKey(reminder)}`, {
               replace: formatDetails(reminder, t),
+              // For a kind that a later server adds.
+              defaultValue: reminder.message,
             })}
           </AppText>
           <Row isSpread gap="xs">
