@@ -5,6 +5,7 @@ import {createMemoryBackend} from './support/memoryBackend';
 import {LICENCE, USER} from './support/records';
 import {
   advanceTime,
+  fillField,
   launchApp,
   launchSignedIn,
   pressButton,
@@ -202,6 +203,32 @@ describe('hours', () => {
     await chooseFilter('Day', 'Open now');
     await pressButton('Show Mon 11 Jan');
     expect(screen.getByText(OFFICE.name)).toBeOnTheScreen();
+  });
+
+  test('a transfer that is not recorded leads to the offices for vehicles', async () => {
+    const {backend} = await launchSignedIn();
+    backend.refuseEndpoint('linkVehicle', 'vehicle_not_owned');
+    await pressButton('Link a vehicle');
+    await fillField('Plate number', 'A12345');
+    await fillField('Last 6 characters of the VIN', '204518');
+    await pressButton('Link vehicle');
+    await pressButton('Find an office');
+    expect(backend.listRequests('listLocations')[0].query).toMatchObject({
+      business: 'vehicles',
+      region: USER.homeRegion,
+    });
+  });
+
+  test("no date left to defer to leads to the offices of the licence's region", async () => {
+    const {backend} = await launchSignedIn({
+      licence: {...LICENCE, validUntil: '2023-01-01', issueRegion: '310000'},
+    });
+    await pressButton(/Deferrals/);
+    await pressButton('Find an office');
+    expect(backend.listRequests('listLocations')[0].query).toMatchObject({
+      business: 'licence',
+      region: '310000',
+    });
   });
 
   test('a refusal with a due date shows the last open day', async () => {

@@ -1,9 +1,7 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-// Unlike React Native's, this Pressable is cancelled by a swipe.
-import {Pressable} from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -24,6 +22,9 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const {confirmAndUnlink, isSubmitting} = useUnlinkVehicle();
+  // gesture-handler's Pressable would ignore a swipe by itself, but it does not
+  // pass accessibility actions to VoiceOver.
+  const [isSwiped, setIsSwiped] = useState(false);
 
   async function unlinkVehicle(): Promise<void> {
     const outcome = await confirmAndUnlink(vehicle);
@@ -62,9 +63,13 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
   }
 
   return (
-    <Swipeable renderRightActions={renderUnlinkAction} overshootRight={false}>
-      <Pressable
-        accessibilityRole="button"
+    <Swipeable
+      renderRightActions={renderUnlinkAction}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}>
+      {' '}
+      <Touchable
         accessibilityActions={[
           {name: 'activate'},
           ...(isOnline ? [{name: 'unlink', label: t('vehicles.unlink')}] : []),
@@ -72,10 +77,10 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
         onAccessibilityAction={({nativeEvent}) =>
           nativeEvent.actionName === 'unlink' ? unlinkVehicle() : openDetail()
         }
-        onPress={openDetail}
-        style={({pressed}) => (pressed || isSubmitting) && styles.dimmed}>
+        onPress={isSwiped ? undefined : openDetail}
+        style={isSubmitting && styles.dimmed}>
         <VehicleSummary vehicle={vehicle} />
-      </Pressable>
+      </Touchable>
     </Swipeable>
   );
 }
