@@ -1,6 +1,9 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const globals = require('globals');
 
+const NON_TEXT_PARENT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
+
 module.exports = [
   {
     ignores: [
@@ -40,6 +43,14 @@ module.exports = [
     rules: {
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NON_TEXT_PARENT} > JSXText[value=/\\S|^ +$/], ${NON_TEXT_PARENT} > JSXExpressionContainer > Literal`,
+          message:
+            'Native views reject text, a space included, outside <AppText>.',
+        },
+      ],
     },
   },
 ];

@@ -68,7 +68,6 @@ export function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactNode {
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}>
-      {' '}
       <Touchable
         accessibilityActions={[
           {name: 'activate'},
