@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {CLIENT_TIMEOUT_MS} from '@lutong/contract';
-import {LICENCE} from './support/records';
+import {HOME, LICENCE} from './support/records';
 import {
   advanceTime,
   confirmDialog,
@@ -78,6 +78,18 @@ describe('the planner', () => {
 
   test('offers no second request while one is in progress', async () => {
     await openPlanner({applications: [APPLICATION]});
+    expect(screen.getByText('Request in progress')).toBeOnTheScreen();
+    expect(screen.queryByText('Defer renewal')).toBeNull();
+  });
+
+  test('shows a request in progress offline, before Applications was ever loaded', async () => {
+    const deferrals = [{id: APPLICATION.id, kind: APPLICATION.kind}];
+    const {setOnline} = await launchSignedIn({
+      licence: {...LICENCE, validUntil: '2027-03-08'},
+      home: {openBusiness: {...HOME.openBusiness, deferrals}},
+    });
+    await setOnline(false);
+    await pressButton(/^Deferrals/);
     expect(screen.getByText('Request in progress')).toBeOnTheScreen();
     expect(screen.queryByText('Defer renewal')).toBeNull();
   });

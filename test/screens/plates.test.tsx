@@ -66,8 +66,11 @@ test('every action is disabled offline', async () => {
   expect(listEnabledActions()).toEqual([]);
 });
 
-test('every action is disabled when the region is off', async () => {
-  await chooseCandidate({regionsEnabled: false});
+test('every action is disabled when the region is switched off after Home loaded', async () => {
+  const regionFeatures = [
+    {region: USER.homeRegion, feature: 'plate_pick', enabled: true},
+  ];
+  await chooseCandidate({regionsEnabled: false, home: {regionFeatures}});
   expect(listEnabledActions()).toEqual([]);
 });
 
@@ -81,4 +84,9 @@ test('a hold past its end is shown as expired', async () => {
     plateHolds: [{...PLATE_HOLD, heldUntil: '2027-01-08T09:00:00+08:00'}],
   });
   expect(screen.getByText('Expired')).toBeOnTheScreen();
+});
+
+test('the invoice form is disabled behind a grey tile', async () => {
+  await openPlatePick({regionsEnabled: false});
+  expect(screen.getByRole('button', {name: 'Show numbers'})).toBeDisabled();
 });

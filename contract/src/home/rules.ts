@@ -27,3 +27,13 @@ export function isTileEnabled(home: Home, feature: Feature): boolean {
     isFeatureEnabled(home.regionFeatures, feature, region),
   );
 }
+
+/** A region to name when `feature` is off in every relevant one. */
+export function findDisabledRegion(
+  home: Home,
+  feature: Feature,
+): string | undefined {
+  return isTileEnabled(home, feature)
+    ? undefined
+    : listRelevantRegions(home, feature)[0];
+}

@@ -17,6 +17,8 @@ export interface DeferralOverview {
   licence: Licence | null;
   vehicles: Vehicle[];
   openApplications: Application[];
+  /** From the list of applications, or from Home when that never loaded. */
+  openRequests: Pick<Application, 'id' | 'kind'>[];
   today: IsoDate;
 }
 
@@ -28,11 +30,11 @@ export type DeferralOption = {
 } & (DeferralEligibility | {status: 'in_progress'; applicationId: string});
 
 export function getDeferralOption(
-  {openApplications, today}: DeferralOverview,
+  {openRequests, today}: DeferralOverview,
   licence: Licence,
   obligation: Obligation,
 ): DeferralOption {
-  const application = openApplications.find(
+  const application = openRequests.find(
     ({kind}) => kind === getDeferralKind(obligation),
   );
   return {

@@ -15,7 +15,7 @@ export function useDeferralOverview(): Resource<DeferralOverview> {
   const applications = usePagedResource(applicationsApi.listApplications, {
     query: {filter: 'open'},
   });
-  // Without the list the planner still works: the server refuses a second request.
+  // Without the list the planner still works, from Home's open deferrals.
   // The failure is kept during a retry, which would otherwise unmount the form.
   const [hasListFailed, setHasListFailed] = useState(false);
   if (applications.error && !hasListFailed) {
@@ -26,7 +26,12 @@ export function useDeferralOverview(): Resource<DeferralOverview> {
 
   return {
     data: home.data &&
-      openApplications && {...home.data, openApplications, today},
+      openApplications && {
+        ...home.data,
+        openApplications,
+        openRequests: applications.data ?? home.data.openBusiness.deferrals,
+        today,
+      },
     updatedAt: home.updatedAt,
     error: home.error ?? applications.error,
     refresh: () => Promise.all([home.refresh(), applications.refresh()]),

@@ -2,12 +2,17 @@ import type {ReactNode} from 'react';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {invoiceLookupSchema, type PlateCandidate} from '@lutong/contract';
+import {
+  findDisabledRegion,
+  invoiceLookupSchema,
+  type PlateCandidate,
+} from '@lutong/contract';
 import {platesApi} from '../../api/plates';
 import {ResourceScreen, SubmitButton} from '../../components';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useResource} from '../../hooks/useResource';
 import {useServerTime} from '../../hooks/useServerTime';
+import {useSavedHome} from '../../hooks/useStore';
 import {useSubmission} from '../../hooks/useSubmission';
 import type {ScreenProps} from '../../types/navigation';
 import {HoldSection} from './components/HoldCard';
@@ -18,6 +23,8 @@ export function PlatePickScreen({
 }: ScreenProps<'PlatePick'>): ReactNode {
   const {t} = useTranslation();
   const nowMs = useServerTime();
+  const home = useSavedHome();
+  const disabledRegion = home && findDisabledRegion(home, 'plate_pick');
   const resource = useResource(platesApi.listPlateHolds, {});
   const lookup = useSubmission(platesApi.openPlatePick);
   const form = useForm({
@@ -46,7 +53,11 @@ export function PlatePickScreen({
       renderFooter={() => (
         <SubmitButton
           label={t('plates.showNumbers')}
-          gate={{needsVerification: true, feature: 'plate_pick'}}
+          gate={{
+            needsVerification: true,
+            feature: 'plate_pick',
+            region: disabledRegion,
+          }}
           submission={lookup}
           onPress={openPlatePick}
         />
